@@ -1,0 +1,9 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which the preset leaves untransformed.
+    '@babel/plugin-transform-export-namespace-from',
+    ['module:react-native-dotenv', { moduleName: '@env', quiet: true }],
+    'react-native-worklets/plugin',
+  ],
+};
