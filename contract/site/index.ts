@@ -1,0 +1,3 @@
+export * from './reading';
+export * from './refusal';
+export * from './selling';
