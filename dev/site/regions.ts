@@ -1,0 +1,48 @@
+/** The stand-in site's regions. Names and coordinates are from GeoNames (CC BY 4.0). */
+
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { zipObject } from 'es-toolkit';
+import { regionSchema, type Region } from '../../contract';
+import type { Coordinates } from '../../src/rules/distance';
+
+export interface Place extends Coordinates {
+  name: string;
+}
+
+export interface SiteRegion extends Required<Region> {
+  /** How many ads the region starts with. */
+  adCount: number;
+  places: Place[];
+}
+
+/** Every place has land this many degrees to each side. */
+export const DRY_DEGREES = 0.003;
+
+const parsePlace = (cell: string): Place => {
+  const [name = '', lat, lon] = cell.split(',');
+  return { name, lat: Number(lat), lon: Number(lon) };
+};
+
+const [columns = [], ...rows] = readFileSync(
+  join(__dirname, 'data', 'regions.tsv'),
+  'utf8',
+)
+  .trim()
+  .split(/\r?\n/)
+  .map(line => line.split('\t'));
+
+const wholeRegionSchema = regionSchema.required();
+
+export const regions: SiteRegion[] = rows.map(row => {
+  const { lat, lon, ads, places = '', ...names } = zipObject(columns, row);
+  return {
+    ...wholeRegionSchema.parse({
+      ...names,
+      lat: Number(lat),
+      lon: Number(lon),
+    }),
+    adCount: Number(ads),
+    places: places.split('|').map(parsePlace),
+  };
+});
