@@ -1,0 +1,5 @@
+export * from './auth';
+export * from './limits';
+export * from './media';
+export * from './refusal';
+export * from './sync';
