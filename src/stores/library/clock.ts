@@ -3,6 +3,7 @@
 import { z } from 'zod';
 import type { Disk } from '../disk';
 import { createStoredValue } from '../storedValue';
+import type { Retime } from './recordKinds';
 
 /** A smaller difference is the network's delay, and not worth a write. */
 const TOLERANCE_MS = 1000;
@@ -11,10 +12,11 @@ const correctionSchema = z.object({ offsetMs: z.number().default(0) });
 
 export interface Clock {
   load(): Promise<void>;
-  now(): number;
   /** The present, or just after `previous`: a change must outrank what it changed. */
   stamp(previous?: string): string;
-  correct(serverTime: string): void;
+  /** How many milliseconds the corrected clock is behind. */
+  errorAgainst(serverTime: string): number;
+  correct(errorMs: number): Retime;
 }
 
 export const createClock = (disk: Disk, deviceTime: () => number): Clock => {
@@ -23,16 +25,18 @@ export const createClock = (disk: Disk, deviceTime: () => number): Clock => {
 
   return {
     load: correction.load,
-    now,
     stamp: previous =>
       new Date(
         Math.max(now(), previous ? Date.parse(previous) + 1 : 0),
       ).toISOString(),
-    correct: serverTime => {
-      const trueTime = Date.parse(serverTime);
-      if (Math.abs(trueTime - now()) > TOLERANCE_MS) {
-        correction.update({ offsetMs: trueTime - deviceTime() });
+    errorAgainst: serverTime => Date.parse(serverTime) - now(),
+    correct: errorMs => {
+      if (Math.abs(errorMs) <= TOLERANCE_MS) {
+        return stamp => stamp;
       }
+      correction.update({ offsetMs: correction.get().offsetMs + errorMs });
+      return stamp =>
+        new Date(Math.min(Date.parse(stamp) + errorMs, now())).toISOString();
     },
   };
 };

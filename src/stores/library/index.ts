@@ -1,15 +1,15 @@
 /** The reader's marks and saved searches. */
 
-import { markSchema, savedSearchSchema } from '../../../contract';
 import type { Disk } from '../disk';
 import type { EntitlementStore } from '../entitlement';
 import { createClock } from './clock';
-import { createLedger } from './ledger';
 import { createMarks, type Marks } from './marks';
+import { createReplica, type Replica } from './replica';
 import { createSearches, type Searches } from './searches';
 
 export type { LiveMark, MarksState } from './markIndex';
 export type { Marks } from './marks';
+export type { Replica } from './replica';
 export type {
   NewSearch,
   SearchCheck,
@@ -22,6 +22,8 @@ export interface Library {
   load(): Promise<void>;
   marks: Marks;
   searches: Searches;
+  /** For the cloud client alone. */
+  replica: Replica;
 }
 
 interface LibraryNeeds {
@@ -37,28 +39,14 @@ export const createLibrary = ({
   now = Date.now,
 }: LibraryNeeds): Library => {
   const clock = createClock(disk, now);
-  const marks = createLedger(disk, {
-    name: 'marks',
-    schema: markSchema,
-    idOf: mark => mark.listingId,
-  });
-  const searches = createLedger(disk, {
-    name: 'searches',
-    schema: savedSearchSchema,
-    idOf: search => search.id,
-  });
+  const { replica, marks, searches, load } = createReplica(disk, clock, now);
 
   return {
     load: async () => {
-      const [showMarks, showSearches] = await Promise.all([
-        marks.prepare(null),
-        searches.prepare(null),
-        clock.load(),
-      ]);
-      showMarks();
-      showSearches();
+      await Promise.all([clock.load(), load()]);
     },
     marks: createMarks(marks, entitlement, clock),
     searches: createSearches(searches, entitlement, clock),
+    replica,
   };
 };

@@ -1,19 +1,9 @@
 /** One kind of record for the open account. A row holds a record with its queue flag, so neither is stored without the other. */
 
+import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 import type { Disk } from '../disk';
-
-interface Row<T> {
-  record: T;
-  /** The server has yet to acknowledge this version. */
-  queued: boolean;
-}
-
-export interface RecordKind<T> {
-  name: string;
-  schema: z.ZodType<T>;
-  idOf(record: T): string;
-}
+import type { RecordKind, Retime } from './recordKinds';
 
 /** `whole` means that these records replace all earlier ones. */
 type ChangeListener<T> = (records: T[], whole: boolean) => void;
@@ -21,61 +11,127 @@ type ChangeListener<T> = (records: T[], whole: boolean) => void;
 export interface Ledger<T> {
   get(id: string): T | undefined;
   all(): T[];
+  /** The versions that the server has yet to acknowledge. */
   queued(): T[];
+  queueLength(): number;
   /** Stores and queues a change. Throws on a record that could not be read back. */
-  submit(...records: T[]): void;
+  submit(records: T[]): void;
   /** Stores a change that concerns this device alone. */
   annotate(record: T): void;
+  /** Takes off the queue those of `sent` that have not changed since. */
+  acknowledge(sent: T[]): void;
+  /** Merges in the server's copies. */
+  absorb(copies: T[]): void;
   onChange(listener: ChangeListener<T>): void;
-  /** Reads an account's rows, and returns the step that switches to them at once. */
-  prepare(accountId: string | null): Promise<() => void>;
+  /** Reads an account's rows, and returns the step that switches to them in one tick. */
+  prepare(accountId: string | null): Promise<(retime: Retime) => void>;
+  /** Deletes the open account's rows from the device. */
+  erase(): void;
 }
 
+/** Null is the device's own shelf, in use while nobody is signed in. */
 export const shelfOf = (accountId: string | null): string =>
   accountId === null ? 'library/device' : `library/accounts/${accountId}`;
 
-export const createLedger = <T>(
+export const createLedger = <T extends { deleted: boolean }>(
   disk: Disk,
-  { name, schema, idOf }: RecordKind<T>,
+  kind: RecordKind<T>,
+  onSubmit: () => void,
 ): Ledger<T> => {
+  const { schema, idOf } = kind;
   const rowSchema = z.object({ record: schema, queued: z.boolean() });
-  const prefixOf = (accountId: string | null): string =>
-    `${shelfOf(accountId)}/${name}/`;
   const listeners: ChangeListener<T>[] = [];
-  let prefix = prefixOf(null);
-  let rows = new Map<string, Row<T>>();
+  const records = new Map<string, T>();
+  const queue = new Map<string, T>();
+  let owner: string | null = null;
 
-  const all = (): T[] => Array.from(rows.values(), row => row.record);
-  const announce: ChangeListener<T> = (records, whole) =>
-    listeners.forEach(listener => listener(records, whole));
+  const prefixOf = (accountId: string | null): string =>
+    `${shelfOf(accountId)}/${kind.name}/`;
+
+  const announce = (changed: T[], whole: boolean = false): void => {
+    if (whole || changed.length > 0) {
+      listeners.forEach(listener => listener(changed, whole));
+    }
+  };
+
+  const remember = (record: T, queued: boolean): void => {
+    records.set(idOf(record), record);
+    if (queued) {
+      queue.set(idOf(record), record);
+    } else {
+      queue.delete(idOf(record));
+    }
+  };
+
   const keep = (record: T, queued: boolean): void => {
-    const row = { record, queued };
-    rows.set(idOf(record), row);
-    disk.write(prefix + idOf(record), row);
+    remember(record, queued);
+    disk.write(prefixOf(owner) + idOf(record), { record, queued });
+  };
+
+  /** Returns the record if it changed. */
+  const absorbOne = (copy: T): T[] => {
+    const own = records.get(idOf(copy));
+    const merged = own ? kind.merge(copy, own) : copy;
+    const record = kind.localize(merged, own);
+    const queued = merged !== copy;
+    if (!own || !isEqual(record, own)) {
+      keep(record, queued);
+      return [record];
+    }
+    if (queued !== queue.has(idOf(own))) {
+      keep(own, queued);
+    }
+    return [];
+  };
+
+  const prepare: Ledger<T>['prepare'] = async accountId => {
+    const [rows, unowned] = await Promise.all([
+      disk.readAll(prefixOf(accountId), rowSchema),
+      accountId === null ? null : disk.readAll(prefixOf(null), rowSchema),
+    ]);
+    return retime => {
+      const joining = unowned && owner === null ? [...records.values()] : [];
+      owner = accountId;
+      records.clear();
+      queue.clear();
+      rows.forEach(({ record, queued }) => remember(record, queued));
+
+      // A deletion made while signed out was never about the account's own record.
+      for (const record of joining.filter(({ deleted }) => !deleted)) {
+        const own = records.get(idOf(record));
+        keep(kind.merge(own, kind.retimed(record, retime)), true);
+      }
+      // Rows are erased after their copies are written, so a crash may have left some.
+      for (const id of [...joining.map(idOf), ...(unowned?.keys() ?? [])]) {
+        disk.erase(prefixOf(null) + id);
+      }
+      announce([...records.values()], true);
+    };
   };
 
   return {
-    all,
-    get: id => rows.get(id)?.record,
-    queued: () => all().filter(record => rows.get(idOf(record))?.queued),
-    submit: (...records) => {
-      const valid = records.map(record => schema.parse(record));
+    prepare,
+    get: id => records.get(id),
+    all: () => [...records.values()],
+    queued: () => [...queue.values()],
+    queueLength: () => queue.size,
+    submit: changes => {
+      const valid = changes.map(record => schema.parse(record));
       valid.forEach(record => keep(record, true));
-      announce(valid, false);
+      announce(valid);
+      onSubmit();
     },
     annotate: record => {
       const valid = schema.parse(record);
-      keep(valid, rows.get(idOf(valid))?.queued ?? false);
-      announce([valid], false);
+      keep(valid, queue.has(idOf(valid)));
+      announce([valid]);
     },
+    acknowledge: sent =>
+      sent
+        .filter(record => queue.get(idOf(record)) === record)
+        .forEach(record => keep(record, false)),
+    absorb: copies => announce(copies.flatMap(absorbOne)),
     onChange: listener => listeners.push(listener),
-    prepare: async accountId => {
-      const stored = await disk.readAll(prefixOf(accountId), rowSchema);
-      return () => {
-        prefix = prefixOf(accountId);
-        rows = stored;
-        announce(all(), true);
-      };
-    },
+    erase: () => records.forEach((_, id) => disk.erase(prefixOf(owner) + id)),
   };
 };

@@ -1,5 +1,6 @@
 /** Circling and crossing off. An ad holds at most one mark. */
 
+import { omit } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Listing, ListingMark, MarkKind } from '../../../contract';
 import { tierOf } from '../../rules/limits';
@@ -49,7 +50,7 @@ export const createMarks = (
     const previous = find(listing.id);
     if (previous?.kind !== kind) {
       const isNews = listing.removed !== (previous?.snapshot.removed ?? false);
-      ledger.submit(
+      ledger.submit([
         edited({
           ...previous,
           ...(isNews && { observedAt: clock.stamp(previous?.observedAt) }),
@@ -59,7 +60,7 @@ export const createMarks = (
           createdAt: clock.stamp(store.getState().favorites[0]?.createdAt),
           deleted: false,
         }),
-      );
+      ]);
     }
     return 'marked';
   };
@@ -70,9 +71,7 @@ export const createMarks = (
       .map(({ listingId, kind, createdAt }) =>
         edited({ listingId, kind, createdAt, snapshot: null, deleted: true }),
       );
-    if (tombstones.length > 0) {
-      ledger.submit(...tombstones);
-    }
+    ledger.submit(tombstones);
   };
 
   return {
@@ -80,22 +79,26 @@ export const createMarks = (
     set,
     clear,
     restore: (listingId, previous) =>
-      previous ? ledger.submit(edited(previous)) : clear(listingId),
+      previous ? ledger.submit([edited(previous)]) : clear(listingId),
     setNote: (listingId, text) => {
       const mark = find(listingId);
-      const note = text.trim() || undefined;
-      if (mark && mark.note !== note) {
-        ledger.submit(edited({ ...mark, note }));
+      const note = text.trim();
+      if (mark && (mark.note ?? '') !== note) {
+        ledger.submit([
+          edited(note ? { ...mark, note } : omit(mark, ['note'])),
+        ]);
       }
     },
     observe: (listingId, removed) => {
       const mark = find(listingId);
       if (mark && mark.snapshot.removed !== removed) {
-        ledger.submit({
-          ...mark,
-          snapshot: { ...mark.snapshot, removed },
-          observedAt: clock.stamp(mark.observedAt),
-        });
+        ledger.submit([
+          {
+            ...mark,
+            snapshot: { ...mark.snapshot, removed },
+            observedAt: clock.stamp(mark.observedAt),
+          },
+        ]);
       }
     },
   };

@@ -68,14 +68,16 @@ export const createSearches = (
 
   const amend = (search: SavedSearch, change: Partial<SavedSearch>): void => {
     const { lastSeenPostedAt: seen = null } = change;
-    ledger.submit({
-      ...search,
-      ...change,
-      lastSeenPostedAt: isLater(seen, search.lastSeenPostedAt)
-        ? seen
-        : search.lastSeenPostedAt,
-      updatedAt: clock.stamp(search.updatedAt),
-    });
+    ledger.submit([
+      {
+        ...search,
+        ...change,
+        lastSeenPostedAt: isLater(seen, search.lastSeenPostedAt)
+          ? seen
+          : search.lastSeenPostedAt,
+        updatedAt: clock.stamp(search.updatedAt),
+      },
+    ]);
   };
 
   return {
@@ -94,7 +96,7 @@ export const createSearches = (
         updatedAt,
         deleted: false,
       };
-      ledger.submit(search);
+      ledger.submit([search]);
       return search;
     },
     edit: (id, change) => withLive(id, search => amend(search, change)),
@@ -108,7 +110,9 @@ export const createSearches = (
     markSeen: (id, postedAt) =>
       withLive(id, search => {
         if (isLater(postedAt, search.lastSeenPostedAt)) {
-          ledger.submit({ ...search, newCount: 0, lastSeenPostedAt: postedAt });
+          ledger.submit([
+            { ...search, newCount: 0, lastSeenPostedAt: postedAt },
+          ]);
         } else if (search.newCount > 0) {
           ledger.annotate({ ...search, newCount: 0 });
         }

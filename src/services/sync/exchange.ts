@@ -1,0 +1,94 @@
+/** One round with the server: send what is waiting, then fetch what changed. */
+
+import type { RecordBatch } from '../../../contract/cloud';
+import { keepDeviceFields } from '../../../contract/merge';
+import type { Replica } from '../../stores/library';
+import type { CloudApi } from '../cloud/api';
+import type { Authorized } from '../cloud/session';
+import { RequestFailure } from '../http';
+import { asBatch, packBatches, titleOf, type SyncedRecord } from './batches';
+
+/** A change that the server would not take. It stays on the device, and in the queue. */
+export interface RefusedChange {
+  title: string;
+  reason: string;
+}
+
+interface Round {
+  api: CloudApi;
+  authorized: Authorized;
+  replica: Replica;
+  /** Aborts when another account's library is opened. */
+  signal: AbortSignal;
+}
+
+const withoutDeviceFields = (batch: RecordBatch): RecordBatch => ({
+  ...batch,
+  searches: batch.searches.map(search => keepDeviceFields(search, undefined)),
+});
+
+export const exchange = async ({
+  api,
+  authorized,
+  replica,
+  signal,
+}: Round): Promise<RefusedChange[]> => {
+  const refused = new Map<SyncedRecord, string>();
+
+  /** Called in the tick that applies a reply, so that none reaches another account's library. */
+  const assertSameOwner = (): void => {
+    if (signal.aborted) {
+      throw new RequestFailure('cancelled');
+    }
+  };
+
+  const pushBatch = async (records: SyncedRecord[]): Promise<void> => {
+    const batch = asBatch(records);
+    const reply = await authorized(token =>
+      api.push(token, withoutDeviceFields(batch), { signal }),
+    );
+    assertSameOwner();
+    for (const { collection, index, message } of reply.refused) {
+      const record = batch[collection][index];
+      if (record) {
+        refused.set(record, message);
+      }
+    }
+    const accepted = records.filter(record => !refused.has(record));
+    replica.applyPush(asBatch(accepted), reply);
+  };
+
+  const push = async (): Promise<void> => {
+    const { marks, searches } = replica.outbox();
+    const { batches, oversized } = packBatches(
+      [...searches, ...marks].filter(record => !refused.has(record)),
+    );
+    oversized.forEach(record =>
+      refused.set(record, 'It is too large to sync.'),
+    );
+    for (const batch of batches) {
+      await pushBatch(batch);
+    }
+  };
+
+  const pull = async (): Promise<void> => {
+    for (let hasMore = true; hasMore; ) {
+      const { cursor } = replica.store.getState();
+      const page = await authorized(token =>
+        api.pull(token, cursor, { signal }),
+      );
+      assertSameOwner();
+      replica.applyPull(page);
+      hasMore = page.hasMore;
+    }
+  };
+
+  await push();
+  await pull();
+  // A merge can leave the device knowing something that the server does not.
+  await push();
+  return Array.from(refused, ([record, reason]) => ({
+    title: titleOf(record),
+    reason,
+  }));
+};
