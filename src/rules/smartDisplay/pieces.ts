@@ -1,0 +1,34 @@
+/** Cuts a line into its words and the gaps between them. */
+
+// Ranges, because a pattern with \p{L} takes longer to compile than a page takes to tidy.
+export const LETTER = 'A-Za-zÀ-ÖØ-öø-\\u1fff\\u3041-\\ud7ff\\uff10-\\uffdc';
+
+// Every repeat that can fail is bounded, which keeps the time linear.
+const PATH = `[!#-)+-;=?-~À-\\u1fff]*[${LETTER}\\d/=_-]`;
+const WEB_ADDRESS = `(?:[Hh]ttps?://|HTTPS?://|[Ww]{3}\\.)${PATH}`;
+const MAILBOX = '@[\\w-]{1,63}(?:\\.[A-Za-z\\d-]+)+';
+const DOMAIN = `\\b\\.(?:com|net|org|edu|gov|info|io|ca|ly|COM|NET|ORG|EDU|GOV)\\b(?:/${PATH})?`;
+export const LINK = `${WEB_ADDRESS}|\\b[A-Za-z\\d][\\w.+%-]{0,63}(?:${MAILBOX}|${DOMAIN})`;
+
+const INITIALS = '[A-Z](?:\\.[A-Z]\\b)+|[A-Z]{1,2}&[A-Z]{1,2}\\b';
+const WORD = new RegExp(
+  `(${LINK}|${INITIALS}|[${LETTER}\\d]+(?:['’][${LETTER}]+)*)`,
+);
+
+export interface Pieces {
+  /** A link, an e-mail address and a set of initials each count as one word. */
+  words: string[];
+  /** `gaps[i]` comes before `words[i]`, and one more ends the line. */
+  gaps: string[];
+}
+
+export const cutLine = (line: string): Pieces => {
+  const pieces: Pieces = { words: [], gaps: [] };
+  line
+    .split(WORD)
+    .forEach((piece, at) => (at % 2 ? pieces.words : pieces.gaps).push(piece));
+  return pieces;
+};
+
+export const joinLine = ({ words, gaps }: Pieces): string =>
+  gaps.reduce((line, gap, at) => line + gap + (words[at] ?? ''), '');

@@ -1,0 +1,138 @@
+/** Words that are a code in one place and a plain word in another: "CALL US", "US ARMY". */
+
+import { asName } from './spelling';
+import { among, isUnit, isYear, startsWithDigit } from './wordKinds';
+
+export interface Neighbours {
+  /** In lower case, and empty at an end of the line. */
+  previous: string;
+  next: string;
+  gapBefore: string;
+  gapAfter: string;
+  followsName: boolean;
+}
+
+type Face = 'code' | 'word' | 'name';
+type Rule = (around: Neighbours) => Face;
+
+const wordIf = (condition: boolean): Face => (condition ? 'word' : 'code');
+const nameIf = (condition: boolean, otherwise: Face): Face =>
+  condition ? 'name' : otherwise;
+
+const isLabel = among(
+  'apt bldg building cdl class grade letter model option plan series size suite type unit usb vitamin',
+);
+const isComputerWork = among(
+  'admin administrator analyst consultant consulting coordinator department director engineer helpdesk help intern job jobs manager operations professional project recruiter sales services specialist staff support systems tech technician',
+);
+const isRank = among('an jr junior senior sr');
+const takesUs = among(
+  'about ask at by call choose contact email find follow for from give help join let like message of on see send tell text to visit with',
+);
+const isAmerican = among(
+  'air army bank citizen citizens dollars government history market military mint navy only open',
+);
+const comesBeforeDate = among(
+  'avail available by early for from in late mid of since starting thru til till until',
+);
+const isDayWord = among('and every fri house on only open sale sat sun this');
+const isDoorCount = among('2 3 4 5');
+const isLensWord = among('ii lens stm usm');
+const isTruckSize = among('1500 2500 3500 pickup promaster truck van');
+
+const state: Rule = ({ followsName, gapBefore, gapAfter, next }) => {
+  const isZip = next.length === 5 && Number(next) > 0;
+  const endsAddress = gapBefore.includes(',')
+    ? gapAfter !== ' ' && gapAfter !== '-' && !gapAfter.endsWith('$')
+    : !next;
+  return wordIf(!(followsName && (isZip || endsAddress)));
+};
+const unit: Rule = ({ previous, gapBefore }) =>
+  wordIf(
+    (startsWithDigit(previous) && gapBefore.length < 4) ||
+      ['sq', 'cu', 'per'].includes(previous),
+  );
+const month: Rule = ({ previous, next }) =>
+  nameIf(startsWithDigit(next) || comesBeforeDate(previous), 'word');
+const isDay = ({ previous, next }: Neighbours): boolean =>
+  startsWithDigit(next) ||
+  next === 'sun' ||
+  (isDayWord(previous) && (!next || isDayWord(next)));
+const street: Rule = ({ previous }) =>
+  isDoorCount(previous) ? 'code' : 'name';
+const standsAlone = ({ gapBefore, gapAfter, next }: Neighbours): boolean =>
+  !!next && /^ [$"“(]?$/.test(gapAfter) && !/[/#&-]$/.test(gapBefore);
+
+const RULES = new Map<string, Rule>(
+  Object.entries<Rule>({
+    a: around =>
+      wordIf(
+        (standsAlone(around) && !isLabel(around.previous)) ||
+          (around.gapBefore === '-' && around.gapAfter === '-'),
+      ),
+    act: ({ previous, next }) =>
+      wordIf(!/^(?:p?sat|prep|test|tutor)/.test(next) && previous !== 'sat'),
+    am: ({ previous, next }) => wordIf(previous === 'i' || next === 'i'),
+    as: () => 'word',
+    at: ({ next, gapAfter }) => wordIf(!!next && !/^[,/]/.test(gapAfter)),
+    dr: street,
+    hi: state,
+    in: state,
+    is: ({ previous, next }) =>
+      wordIf(!previous.endsWith('mm') && !isLensWord(next)),
+    it: ({ previous, next }) =>
+      wordIf(!isComputerWork(next) && !isRank(previous)),
+    march: month,
+    may: month,
+    me: state,
+    n: around =>
+      wordIf(
+        !!around.previous &&
+          !startsWithDigit(around.previous) &&
+          !around.followsName &&
+          (standsAlone(around) || around.gapBefore + around.gapAfter === '--'),
+      ),
+    o: ({ previous, gapBefore }) => wordIf(previous + gapBefore === 'w/'),
+    oh: state,
+    on: state,
+    or: state,
+    ram: ({ previous, next }) =>
+      nameIf(
+        previous === 'dodge' || isYear(previous) || isTruckSize(next),
+        'code',
+      ),
+    rd: street,
+    sat: around => nameIf(isDay(around), 'code'),
+    st: street,
+    sun: around => nameIf(isDay(around), 'word'),
+    us: ({ previous, next }) => wordIf(takesUs(previous) && !isAmerican(next)),
+    w: ({ gapAfter, next }) =>
+      wordIf(
+        gapAfter.startsWith('/') &&
+          (gapAfter !== '/' ||
+            next.length > 1 ||
+            next === 'o' ||
+            startsWithDigit(next)),
+      ),
+    x: ({ previous, next, followsName }) =>
+      wordIf(
+        !followsName &&
+          startsWithDigit(next) &&
+          (startsWithDigit(previous) ||
+            /^(?:[hwdl]|in|ft|cm|wide|long|high|tall|deep|inch|inches)$/.test(
+              previous,
+            )),
+      ),
+  }),
+);
+
+/** The spelling of a two-faced word in a shouted passage; undefined for any other word. */
+export const spellTwoFaced = (
+  word: string,
+  around: Neighbours,
+): string | undefined => {
+  const lower = word.toLowerCase();
+  const rule =
+    RULES.get(lower) ?? (word.length < 3 && isUnit(lower) ? unit : undefined);
+  return rule && { code: word, word: lower, name: asName(word) }[rule(around)];
+};
