@@ -1,7 +1,8 @@
 /** Clears emoji and repeated punctuation from the gaps of a line, and keeps the breaks they made. */
 
 import { cutLine, joinLine } from './pieces';
-import { among, isLinkingWord, startsWithDigit } from './wordKinds';
+import { among, startsWithDigit } from '../vocabulary';
+import { isLinkingWord } from './wordKinds';
 
 export type Part = 'title' | 'body';
 

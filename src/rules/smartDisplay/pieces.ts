@@ -1,7 +1,6 @@
 /** Cuts a line into its words and the gaps between them. */
 
-// Ranges, because a pattern with \p{L} takes longer to compile than a page takes to tidy.
-export const LETTER = 'A-Za-zÀ-ÖØ-öø-\\u1fff\\u3041-\\ud7ff\\uff10-\\uffdc';
+import { LETTER } from '../vocabulary';
 
 // Every repeat that can fail is bounded, which keeps the time linear.
 const PATH = `[!#-)+-;=?-~À-\\u1fff]*[${LETTER}\\d/=_-]`;

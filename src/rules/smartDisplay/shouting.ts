@@ -5,13 +5,12 @@ import { lookUpNamePart, lookUpPhrase, lookUpWord } from './lexicon';
 import { cutLine, joinLine, type Pieces } from './pieces';
 import { asName, coded, listed, spell, type Spelling } from './spelling';
 import { spellTwoFaced } from './twoFaced';
+import { among, startsWithDigit } from '../vocabulary';
 import {
-  among,
   isAbbreviation,
   isForeignWord,
   isLinkingWord,
   isYear,
-  startsWithDigit,
 } from './wordKinds';
 
 const CAPITALS = /[A-ZÀ-ÞĀ-žΆ-ΫЀ-ЯḀ-ỹ]{2}/;

@@ -1,7 +1,8 @@
 /** How a word typed in capitals is spelled, judged without its neighbours. */
 
 import { fold } from '../text';
-import { among, isUnit, startsWithDigit } from './wordKinds';
+import { among, startsWithDigit } from '../vocabulary';
+import { isUnit } from './wordKinds';
 
 /** Gives the listed spelling of a folded word. */
 export type LookUp = (word: string) => string | undefined;

@@ -1,7 +1,8 @@
 /** Words that are a code in one place and a plain word in another: "CALL US", "US ARMY". */
 
 import { asName } from './spelling';
-import { among, isUnit, isYear, startsWithDigit } from './wordKinds';
+import { among, startsWithDigit } from '../vocabulary';
+import { isUnit, isYear } from './wordKinds';
 
 export interface Neighbours {
   /** In lower case, and empty at an end of the line. */

@@ -1,12 +1,6 @@
 /** Small classes of words that several rules ask about. All take lower case. */
 
-export const among = (list: string): ((word: string) => boolean) => {
-  const padded = ` ${list} `;
-  return word => padded.includes(` ${word} `);
-};
-
-export const startsWithDigit = (word: string): boolean =>
-  word >= '0' && word < ':';
+import { among } from '../vocabulary';
 
 export const isYear = (word: string): boolean =>
   word.length === 4 && Number(word) >= 1900 && Number(word) < 2100;

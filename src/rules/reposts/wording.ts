@@ -1,0 +1,40 @@
+/** An ad's words, less those that change from one posting of an item to the next. */
+
+import { uniq } from 'es-toolkit';
+import type { Listing } from '../../../contract';
+import { among, LETTER } from '../vocabulary';
+import { fold } from '../text';
+
+export const PRICE = '[$€£] ?\\d[\\d,.]*k?|\\b\\d[\\d,.]{0,9}[$€£](?!\\d)';
+const DATE_OR_TIME =
+  '\\b(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|t?ember|ober)?\\.? \\d\\d?(?:st|nd|rd|th)?|(?:by|until|before|after) the \\d\\d?(?:st|nd|rd|th)|\\d\\d?(?::\\d\\d)? ?[ap]m)\\b';
+const PASSING = new RegExp(`${PRICE}|${DATE_OR_TIME}`, 'g');
+const WORD = new RegExp(`[${LETTER}\\d]+`, 'g');
+
+const isPatter = among(
+  'again amazing an and asap available awesome bargain beautiful best by cash cheap cut deal drop dropped fast final firm for go gone great hot hurry in is just last chance look lower lowered moving must need needs negotiable new nice now obo offer on only or price priced quick reduced reduction relist relisted repost reposted reposting sale see sell selling steal still the this to today update updated urgent was weekend with wow',
+);
+
+const wordsIn = (text: string): string[] =>
+  fold(text)
+    .replace(PASSING, ' ')
+    .replace(/,(?=\d{3}\b)|['’]/g, '')
+    .match(WORD) ?? [];
+
+/** Works a value out once for each listing, and lets it go with the listing. */
+export const oncePerListing = <T>(
+  work: (listing: Listing) => T,
+): ((listing: Listing) => T) => {
+  const known = new WeakMap<Listing, T>();
+  return listing => {
+    const value = known.get(listing) ?? work(listing);
+    known.set(listing, value);
+    return value;
+  };
+};
+
+export const titleWords = oncePerListing(({ title }) =>
+  uniq(wordsIn(title)).filter(word => !isPatter(word)),
+);
+
+export const bodyWords = oncePerListing(({ body }) => wordsIn(body));
