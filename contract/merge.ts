@@ -17,11 +17,18 @@ const NEVER = -1e14;
 const timeOf = (instant: string | null | undefined): number =>
   instant ? Date.parse(instant) : NEVER;
 
-const winnerFirst = <T extends { updatedAt: string }>(
+interface Edit {
+  updatedAt: string;
+}
+
+export const serverEditStands = (server: Edit, device: Edit): boolean =>
+  timeOf(server.updatedAt) >= timeOf(device.updatedAt);
+
+const winnerFirst = <T extends Edit>(
   server: T | undefined,
   device: T,
 ): [winner: T, loser: T | undefined] =>
-  server && timeOf(server.updatedAt) >= timeOf(device.updatedAt)
+  server && serverEditStands(server, device)
     ? [server, device]
     : [device, server];
 

@@ -12,6 +12,9 @@ export const MAX_PUSH_RECORDS = 1000;
 export const MAX_PUSH_BYTES = 8 * MIB;
 /** Of one record, as `JSON.stringify(record).length`. */
 export const MAX_RECORD_LENGTH = 250_000;
+/** Of one record: its strings, numbers, arrays and objects, and how deep they nest. */
+export const MAX_RECORD_VALUES = 2000;
+export const MAX_RECORD_DEPTH = 8;
 /** Wide, so that a wrong clock loses no edit; bounded, so that a later stamp always exists. */
 export const MAX_STAMP_LEAD_YEARS = 100;
 

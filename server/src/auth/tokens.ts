@@ -1,0 +1,69 @@
+/** Short-lived access tokens, and the chain of refresh tokens behind them. */
+
+import { createHmac, createSecretKey, randomBytes } from 'node:crypto';
+import type { IncomingMessage } from 'node:http';
+import jwt from 'jsonwebtoken';
+import type { CloudTokens } from '../../../contract/cloud';
+import type { ServerConfig } from '../config';
+import { sessionEnded } from '../refusal';
+import type { OpenSession } from './accountStore';
+
+/** Whom a token names. Storage still has to confirm that the session is open. */
+export interface Caller {
+  accountId: string;
+  sessionId: string;
+  isGuest: boolean;
+}
+
+interface Claims {
+  sub: string;
+  sid: string;
+  guest: boolean;
+}
+
+export interface Tokens {
+  firstRefreshToken(): string;
+  /** Always the same for one token, so a repeated or doubled refresh does no harm. */
+  successorOf(refreshToken: string): string;
+  issue(session: OpenSession, refreshToken: string): CloudTokens;
+  /** Throws `unauthorized` without a valid bearer token. */
+  callerOf(request: IncomingMessage): Caller;
+}
+
+export const createTokens = ({
+  tokenSecret,
+  accessTokenSeconds,
+}: ServerConfig): Tokens => {
+  const key = createSecretKey(tokenSecret, 'utf8');
+  return {
+    firstRefreshToken: () => randomBytes(32).toString('base64url'),
+    successorOf: token =>
+      createHmac('sha256', key).update(`refresh ${token}`).digest('base64url'),
+    issue: ({ sessionId, account }, refreshToken) => {
+      const claims: Claims = {
+        sub: account.id,
+        sid: sessionId,
+        guest: account.email === null,
+      };
+      return {
+        accessToken: jwt.sign(claims, key, { expiresIn: accessTokenSeconds }),
+        refreshToken,
+        expiresIn: accessTokenSeconds,
+        accountId: account.id,
+        email: account.email,
+      };
+    },
+    callerOf: ({ headers }) => {
+      const [, token = ''] =
+        /^Bearer (.+)/i.exec(headers.authorization ?? '') ?? [];
+      try {
+        const { sub, sid, guest } = jwt.verify(token, key, {
+          algorithms: ['HS256'],
+        }) as Claims;
+        return { accountId: sub, sessionId: sid, isGuest: guest };
+      } catch {
+        throw sessionEnded();
+      }
+    },
+  };
+};

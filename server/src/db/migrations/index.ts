@@ -1,0 +1,13 @@
+/** Every migration, oldest first. One that has been released is never edited: add another. */
+
+import { createAccountTables } from './001-accounts';
+import { createRecordTable } from './002-records';
+import { createPhotoTable } from './003-photos';
+import { createRateTable } from './004-rates';
+
+export const MIGRATIONS = [
+  { name: '001-accounts', sql: createAccountTables },
+  { name: '002-records', sql: createRecordTable },
+  { name: '003-photos', sql: createPhotoTable },
+  { name: '004-rates', sql: createRateTable },
+];
