@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">RedPencil</string>
+    <string name="app_name">Red Pencil</string>
 </resources>
