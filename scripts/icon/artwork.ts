@@ -1,6 +1,7 @@
 /** The icon's shapes as filled paths on a 108-unit square: a small ad in a column of newsprint, ringed in red pencil. */
 
-import { openSync, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
+import { create as readFont, type Font } from 'fontkit';
 import { range, round } from 'es-toolkit';
 
 export const CANVAS = 108;
@@ -15,7 +16,9 @@ const centredBar = (y: number, width: number, height: number): string =>
   bar(MIDDLE - width / 2, y, width, height);
 
 const headline = (text: string, baseline: number, width: number): string => {
-  const font = openSync('src/assets/fonts/Newsreader-Bold.ttf') as Font;
+  const font = readFont(
+    readFileSync('src/assets/fonts/Newsreader-Bold.ttf'),
+  ) as Font;
   const { glyphs, positions, advanceWidth } = font.layout(text);
   const scale = width / advanceWidth;
   let x = MIDDLE - width / 2;
