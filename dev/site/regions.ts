@@ -2,9 +2,11 @@
 
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { zipObject } from 'es-toolkit';
+import { maxBy, zipObject } from 'es-toolkit';
 import { regionSchema, type Region } from '../../contract';
 import type { Coordinates } from '../../src/rules/distance';
+import { fold } from '../../src/rules/text';
+import { Refusal } from './refusal';
 
 export interface Place extends Coordinates {
   name: string;
@@ -15,6 +17,9 @@ export interface SiteRegion extends Required<Region> {
   adCount: number;
   places: Place[];
 }
+
+/** Where a file's ads are printed, and added ads unless told otherwise. */
+export const HOME_REGION_ID = 'sfbay';
 
 /** Every place has land this many degrees to each side. */
 export const DRY_DEGREES = 0.003;
@@ -46,3 +51,23 @@ export const regions: SiteRegion[] = rows.map(row => {
     places: places.split('|').map(parsePlace),
   };
 });
+
+export const regionsById = new Map(regions.map(region => [region.id, region]));
+
+export const requireRegion = (id: string): SiteRegion => {
+  const region = regionsById.get(id);
+  if (!region) {
+    throw new Refusal('not_found', `There is no region called "${id}".`);
+  }
+  return region;
+};
+
+/** The longest name wins, so that "Inner Richmond" is not taken for "Richmond". */
+export const placeNamedIn = (
+  text: string,
+  region: SiteRegion,
+): Place | undefined =>
+  maxBy(
+    region.places.filter(place => fold(text).includes(fold(place.name))),
+    place => place.name.length,
+  );

@@ -1,0 +1,54 @@
+/** Gives an ad its time, its pin and its poster. */
+
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { round } from 'es-toolkit';
+import type { Coordinates } from '../../../src/rules/distance';
+import type { Notice } from '../board';
+import { categoriesByCode } from '../categories';
+import { toAttributes } from '../fields';
+import { DRY_DEGREES, type SiteRegion } from '../regions';
+import type { Dice } from './dice';
+import type { WrittenAd } from './writeAd';
+
+export interface StockOrder {
+  region: SiteRegion;
+  siteUrl: string;
+  /** When the site started. All of its stock is older. */
+  openedAt: number;
+}
+
+const YOUNGEST_MS = 2 * millisecondsInMinute;
+const OLDEST_MS = 29 * millisecondsInDay;
+
+/** `depth` runs from 0, the newest ad, to 1. Recent days are the busiest, as older ads have sold. */
+export const postedAtDepth = (openedAt: number, depth: number): string =>
+  new Date(openedAt - YOUNGEST_MS - OLDEST_MS * depth ** 1.5).toISOString();
+
+export const pinNear = (place: Coordinates, dice: Dice): Coordinates => {
+  const scatter = (degrees: number): number =>
+    round(degrees + (DRY_DEGREES * dice.between(-90, 90)) / 100, 5);
+  return { lat: scatter(place.lat), lon: scatter(place.lon) };
+};
+
+export const newPosterKey = (dice: Dice): string =>
+  `p${dice.between(0, 2 ** 48).toString(36)}`;
+
+export const toNotice = (
+  ad: WrittenAd,
+  postedAt: string,
+  dice: Dice,
+): Notice => ({
+  categoryCode: ad.categoryCode,
+  title: ad.title,
+  body: ad.body,
+  price: ad.price,
+  imageUrls: ad.imageUrls,
+  attributes: toAttributes(
+    categoriesByCode.get(ad.categoryCode)?.fields ?? [],
+    ad.attributes,
+  ),
+  neighborhood: ad.place.name,
+  postedAt,
+  posterKey: newPosterKey(dice),
+  ...pinNear(ad.place, dice),
+});
