@@ -1,7 +1,7 @@
 /** Cloud accounts. The request schemas are also the rules of the app's forms. */
 
 import { z } from 'zod';
-import { emailSchema } from '../fields';
+import { emailSchema, instantSchema } from '../fields';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './limits';
 
 /** Crockford's base 32, which leaves out the letters that are misread. */
@@ -50,6 +50,7 @@ export const cloudTokensSchema = z.object({
   accountId: z.guid(),
   /** Null for a guest, whose tokens allow media alone. */
   email: z.string().nullable(),
+  serverTime: instantSchema,
 });
 export type CloudTokens = z.infer<typeof cloudTokensSchema>;
 

@@ -51,6 +51,7 @@ export const createTokens = ({
         expiresIn: accessTokenSeconds,
         accountId: account.id,
         email: account.email,
+        serverTime: new Date().toISOString(),
       };
     },
     callerOf: ({ headers }) => {
