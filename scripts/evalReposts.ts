@@ -102,6 +102,8 @@ const EDITS: Record<string, Edit> = {
     ),
 };
 
+const PHONE = /\d{3}-\d{3}-\d{4}/g;
+
 const share = (some: unknown[], all: unknown[]): string =>
   `${formatCount(some.length)} of ${formatCount(all.length)} (${(
     (100 * some.length) /
@@ -126,13 +128,16 @@ const evaluate = (file: string): string[] => {
     return `  ${name}: ${share(found, withBody)}`;
   });
   const confused = withBody.filter((ad, at) => {
-    const body = withBody.at(at - 1)?.body ?? '';
-    return body !== ad.body && isSameItem(ad, { ...ad, body });
+    const body = withBody.at(at - 1)?.body.replace(PHONE, '202-555-0199') ?? '';
+    return withBody.length > 1 && isSameItem(ad, { ...ad, body });
   });
   return [
     'Reposts found, of ads with a body, after',
     ...scores,
-    `Matched with the body of the ad before it: ${share(confused, withBody)}`,
+    `Wrongly matched under another ad's body and phone number: ${share(
+      confused,
+      withBody,
+    )}`,
     `Pairs matched among the ${formatCount(ads.length)} originals: ${
       pairs.length
     }`,

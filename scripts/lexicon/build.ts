@@ -69,7 +69,7 @@ const withoutDerivable = (entries: string[]): string[] => {
     [([word]) => word.length],
   )) {
     const { text, isProof } = spell(key.toUpperCase(), word => kept.get(word));
-    if (text !== entry || isProof !== (entry !== key.toUpperCase())) {
+    if (text !== entry || !isProof) {
       kept.set(key, entry);
     }
   }

@@ -1,16 +1,23 @@
 /** Whether two ads offer the very same thing. In doubt they do not. */
 
-import { difference } from 'es-toolkit';
+import { difference, isEqual } from 'es-toolkit';
 import type { Listing } from '../../../contract';
 import { fold } from '../text';
 import { among } from '../vocabulary';
 import { bodyWords, titleWords } from './wording';
+
+interface Pair {
+  shorter: string[];
+  longer: string[];
+}
 
 /** How much of the shorter and of the longer body must survive an edit. */
 const SHARE_OF_SHORTER = 0.35;
 const SHARE_OF_LONGER = 0.15;
 /** Strangers write the same few words, such as "like new, cash only". */
 const TELLING_WORDS = 5;
+/** A little less will do beside a title of some length. */
+const TELLING_WITH_TITLE = 7;
 const NEARLY_ALL = 0.8;
 
 const isVariant = among(
@@ -20,6 +27,9 @@ const isTrait = among(
   'beige black blue brown gold gray green grey orange pink purple red silver tan white yellow automatic manual twin queen king small medium large studio two three four five six first second third fourth fifth upstairs downstairs',
 );
 const hasDigit = (word: string): boolean => /\d/.test(word);
+
+const namesModel = (word: string): boolean =>
+  word.length < 3 || hasDigit(word) || isVariant(word);
 
 const plainValue = (value: string): string => fold(value).replace(/[\s,]/g, '');
 
@@ -52,68 +62,71 @@ const countShared = (a: string[], b: string[]): number => {
   return isPaired.filter((paired, at) => paired || isPaired[at - 1]).length;
 };
 
-const shorterFirst = (a: string[], b: string[]): [string[], string[]] =>
-  a.length <= b.length ? [a, b] : [b, a];
+/** A price is often typed without its sign. */
+const withoutPrices = (
+  wordsOf: (listing: Listing) => string[],
+  a: Listing,
+  b: Listing,
+): Pair => {
+  const prices = [String(a.price), String(b.price)];
+  const [ofA, ofB] = [
+    difference(wordsOf(a), prices),
+    difference(wordsOf(b), prices),
+  ];
+  return ofA.length <= ofB.length
+    ? { shorter: ofA, longer: ofB }
+    : { shorter: ofB, longer: ofA };
+};
+
+/** Compares the bodies of two ads whose titles agree. */
+const isRetold = (title: Pair, body: Pair, hasOneSource: boolean): boolean => {
+  const { shorter, longer } = body;
+  const isCopy = isEqual(shorter, longer);
+  if (!isCopy && factsClash(shorter, longer)) {
+    return false;
+  }
+  const shared = isCopy
+    ? shorter.length
+    : Math.min(countShared(shorter, longer), countShared(longer, shorter));
+  if (title.longer.length > title.shorter.length) {
+    // The added words may name another thing, unless the body is about this one and no boilerplate.
+    const namesItem =
+      2 * difference(title.shorter, shorter).length < title.shorter.length;
+    return (
+      namesItem && shared >= Math.max(TELLING_WORDS, NEARLY_ALL * longer.length)
+    );
+  }
+  const isTelling =
+    shared >= TELLING_WORDS ||
+    (shared >= Math.min(TELLING_WORDS - 1, shorter.length || 1) &&
+      shared + title.shorter.length >= TELLING_WITH_TITLE);
+  return (
+    (isTelling || hasOneSource) &&
+    shared >= SHARE_OF_SHORTER * shorter.length &&
+    shared >= SHARE_OF_LONGER * longer.length
+  );
+};
 
 export const isSameItem = (a: Listing, b: Listing): boolean => {
-  if (attributesClash(a, b)) {
+  const sharesPhoto = a.imageUrls.some(url => b.imageUrls.includes(url));
+  if (!(sharesPhoto || (a.body && b.body)) || attributesClash(a, b)) {
     return false;
   }
-  // A price is often typed without its sign.
-  const prices = [String(a.price), String(b.price)];
-  const unpriced = (words: string[]): string[] =>
-    words.filter(word => !prices.includes(word));
-
-  const [title, longerTitle] = shorterFirst(
-    unpriced(titleWords(a)),
-    unpriced(titleWords(b)),
-  );
-  if (!title.every(word => longerTitle.includes(word))) {
-    return false;
-  }
-  const addedToTitle = difference(longerTitle, title);
+  const title = withoutPrices(titleWords, a, b);
   if (
-    addedToTitle.some(
-      word => hasDigit(word) || isVariant(word) || word.length < 3,
-    )
+    difference(title.shorter, title.longer).length ||
+    difference(title.longer, title.shorter).some(namesModel)
   ) {
     return false;
   }
-
-  const [body, longerBody] = shorterFirst(
-    unpriced(bodyWords(a)),
-    unpriced(bodyWords(b)),
-  );
-  if (factsClash(body, longerBody)) {
-    return false;
-  }
-  const shared = Math.min(
-    countShared(body, longerBody),
-    countShared(longerBody, body),
-  );
-  const isCopy = shared >= NEARLY_ALL * longerBody.length;
-  const isTelling = shared >= TELLING_WORDS;
-
-  if (a.posterKey && b.posterKey && a.posterKey !== b.posterKey) {
+  const body = withoutPrices(bodyWords, a, b);
+  const knowsPosters = !!a.posterKey && !!b.posterKey;
+  if (knowsPosters && a.posterKey !== b.posterKey) {
+    // Only a word-for-word copy shows one seller behind two accounts.
     return (
-      !addedToTitle.length &&
-      shared === longerBody.length &&
-      shared >= 2 * TELLING_WORDS
+      body.shorter.length >= 2 * TELLING_WORDS &&
+      [title, body].every(({ shorter, longer }) => isEqual(shorter, longer))
     );
   }
-  if (addedToTitle.length) {
-    // Boilerplate does not name the thing for sale.
-    const namesItem = 2 * difference(title, body).length < title.length;
-    return isCopy && isTelling && namesItem;
-  }
-  const sharesPhoto = a.imageUrls.some(url => b.imageUrls.includes(url));
-  const sharesPoster = !!a.posterKey && a.posterKey === b.posterKey;
-  const isEdit =
-    shared >= SHARE_OF_SHORTER * body.length &&
-    shared >= SHARE_OF_LONGER * longerBody.length;
-  const hasLongTitle = shared + title.length > TELLING_WORDS;
-  return isTelling
-    ? isEdit
-    : shared === body.length &&
-        (sharesPhoto || (shared > 0 && (sharesPoster || hasLongTitle)));
+  return isRetold(title, body, sharesPhoto || knowsPosters);
 };

@@ -1,9 +1,8 @@
 /** Finds an ad's twins among thousands, comparing it in full with only a few. */
 
 import type { Listing } from '../../../contract';
-import { LETTER } from '../vocabulary';
+import { type Keys, keysOf } from './keys';
 import { isSameItem } from './sameItem';
-import { oncePerListing, PRICE } from './wording';
 
 export interface TwinIndex<T> {
   /** Replaces what was added under the same listing id. */
@@ -16,24 +15,12 @@ export interface TwinIndex<T> {
 interface Entry<T> {
   listing: Listing;
   value: T;
-  keys: string[];
+  keys: Keys;
   order: number;
 }
 
-const KEY_LENGTH = 24;
-const SAMPLE_LENGTH = 64;
 /** A key that more ads share is a common title or boilerplate, and no lead by itself. */
 const CROWD = 4;
-
-const NOISE = new RegExp(`${PRICE}|[^${LETTER}\\d]`, 'g');
-const squeeze = (text: string): string => text.toLowerCase().replace(NOISE, '');
-
-/** The title, and how the body opens and closes. An ordinary edit spares at least one. */
-const keysOf = oncePerListing(({ title, body }) => [
-  squeeze(title),
-  `<${squeeze(body.slice(0, SAMPLE_LENGTH)).slice(0, KEY_LENGTH)}`,
-  `>${squeeze(body.slice(-SAMPLE_LENGTH)).slice(-KEY_LENGTH)}`,
-]);
 
 export const createTwinIndex = <T>(): TwinIndex<T> => {
   const byId = new Map<string, Entry<T>>();
@@ -68,31 +55,32 @@ export const createTwinIndex = <T>(): TwinIndex<T> => {
     });
   };
 
-  const twinsOf = (listing: Listing): T[] => {
-    const keys = keysOf(listing);
-    const leads: Entry<T>[] = [];
-    keys.forEach((key, at) => {
-      const sharers = byKey.get(key) ?? [];
-      if (sharers.length <= CROWD) {
-        leads.push(...sharers);
-      } else if (at === 0) {
-        sharers.forEach(other => {
-          if (other.keys[1] === keys[1] || other.keys[2] === keys[2]) {
-            leads.push(other);
-          }
-        });
-      }
-    });
-    return leads
+  const fewWith = (key: number): Entry<T>[] => {
+    const sharers = byKey.get(key);
+    return sharers && sharers.length <= CROWD ? sharers : [];
+  };
+
+  const leadsOn = ([title, opening, ending]: Keys): Entry<T>[] => {
+    const namesakes = byKey.get(title) ?? [];
+    const byTitle =
+      namesakes.length <= CROWD
+        ? namesakes
+        : namesakes.filter(
+            ({ keys }) => keys[1] === opening || keys[2] === ending,
+          );
+    return byTitle.concat(fewWith(opening), fewWith(ending));
+  };
+
+  const twinsOf = (listing: Listing): T[] =>
+    leadsOn(keysOf(listing))
       .sort((a, b) => a.order - b.order)
       .filter(
-        (lead, at) =>
+        (lead, at, leads) =>
           lead !== leads[at - 1] &&
           lead.listing.id !== listing.id &&
           isSameItem(listing, lead.listing),
       )
       .map(({ value }) => value);
-  };
 
   return { add, remove, twinsOf };
 };

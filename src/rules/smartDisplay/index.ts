@@ -1,19 +1,16 @@
 /** Smart display: an ad's text as a copy editor would set it. */
 
-import { clearLine, type Part } from './clutter';
+import { clearLine } from './clutter';
+import type { Part } from './gaps';
 import { tidyPrices } from './prices';
 import { calmLine } from './shouting';
 
-const MOST_PASSES = 5;
+const MOST_PASSES = 8;
 
-/** Undoes dressed-up characters: bold and script letters, keycap digits, emoji punctuation. */
-const undress = (text: string): string =>
-  text.replace(
-    /[\ufe0e\ufe0f]|\u20e3|\ud835[\udc00-\udfff]|[‼⁉❗❕❓]|💲/g,
-    sign => PLAIN_SIGNS[sign] ?? sign.normalize('NFKC'),
-  );
-
-const PLAIN_SIGNS: Record<string, string> = {
+// Emoji style marks, keycaps, bold and script letters, and emoji that are punctuation.
+const DRESSED_UP =
+  /\ufe0e|\ufe0f|\u20e3|\ud835[\udc00-\udfff]|[‼⁉❗❕❓]|💲|\bL@@K\b/g;
+const UNDRESSED: Record<string, string> = {
   '\ufe0e': '',
   '\ufe0f': '',
   '\u20e3': '',
@@ -21,7 +18,11 @@ const PLAIN_SIGNS: Record<string, string> = {
   '❕': '!',
   '❓': '?',
   '💲': '$',
+  'L@@K': 'LOOK',
 };
+
+const undress = (text: string): string =>
+  text.replace(DRESSED_UP, sign => UNDRESSED[sign] ?? sign.normalize('NFKC'));
 
 const tidyLine = (typed: string, currency: string, part: Part): string => {
   let line = typed;

@@ -4,11 +4,12 @@ import { memoize } from 'es-toolkit';
 import lists from '../../assets/lexicon.json';
 import { type LookUp, shelfOf } from './spelling';
 
-const lookUpIn = (shelves: Record<string, string>): LookUp => {
+/** `end` is what must follow the word: a space for a whole entry. */
+const lookUpIn = (shelves: Record<string, string>, end = ' '): LookUp => {
   const lowered = memoize((shelf: string) => shelves[shelf]?.toLowerCase());
   return word => {
-    const shelf = shelfOf(word);
-    const start = (lowered(shelf)?.indexOf(` ${word} `) ?? -1) + 1;
+    const shelf = shelfOf(word + end);
+    const start = (lowered(shelf)?.indexOf(` ${word}${end}`) ?? -1) + 1;
     return start
       ? shelves[shelf]?.slice(start, start + word.length)
       : undefined;
@@ -19,6 +20,7 @@ export const lookUpWord = lookUpIn(lists.words);
 
 /** Names of two or three words, joined by underscores: "san_jose". */
 export const lookUpPhrase = lookUpIn(lists.phrases);
+export const startsPhrase = lookUpIn(lists.phrases, '_');
 
-/** Ordinary words that carry on a name: the "Pilot" of "Honda Pilot". */
+/** Plain words that carry a name on: the "Pilot" of "Honda Pilot". */
 export const lookUpNamePart = lookUpIn(lists.nameParts);

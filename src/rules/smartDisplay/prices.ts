@@ -2,43 +2,64 @@
 
 import { memoize } from 'es-toolkit';
 import { formatCount, formatPrice } from '../money';
+import { LETTER } from '../vocabulary';
 import { LINK } from './pieces';
 import { isYear } from './wordKinds';
 
-// Anything that could be read two ways, such as "1.200", "45,50" or "5k", is no amount.
+// Anything that could be read two ways, such as "1.200", "45,50" or "4 500", is no amount.
 const AMOUNT = '(?:[1-9]\\d{0,2}(?:,\\d{3}){1,2}|[1-9]\\d{0,6})(?:\\.\\d\\d)?';
+const AMOUNT_START = `(?<![${LETTER}\\d$€£#]|\\d[.,:/-]|\\B\\.|\\b\\d{1,3} (?=\\d{3}\\b))`;
 const AMOUNT_END = '(?![.,]?\\d| \\d{3}\\b| ?[kKmM]\\b)';
-const SIGN_FIRST = `(?<!\\b[A-Z]{1,2}|\\d)([$€£]) ?(${AMOUNT})${AMOUNT_END}(?:\\2(?!\\d))?(?:-([1-9]\\d{3,6})(?![.,-]?\\d))?`;
-const SIGN_LAST = `(?<![\\w$€£#]|\\d[.,:/-]|(?:^|\\W)\\.|\\b\\d{1,3} (?=\\d{3}\\b))(${AMOUNT})( ?)([$€£])(?! ?\\.?\\d{2}|\\d|[$€£])`;
-const PRICE = new RegExp(`(${LINK})|${SIGN_FIRST}|${SIGN_LAST}`, 'g');
+const RANGE_END = '-([1-9]\\d{3,6})(?![.,-]?\\d)';
+const SIGN_FIRST = `(?<!\\d)([$€£]) ?(${AMOUNT})${AMOUNT_END}(?:\\1(?![.,]?\\d))?(?:${RANGE_END})?`;
+const SIGN_LAST = `(?=\\d)${AMOUNT_START}(${AMOUNT})( ?)([$€£])(?![.,]?\\d| \\d\\d|[$€£])`;
+// A link is matched only to be stepped over.
+const PRICE = new RegExp(`${LINK}|${SIGN_FIRST}|${SIGN_LAST}`, 'g');
+
+const GLUED_TERMS = /([$€£][\d,.]{1,9}|\d[$€£])(obo|firm|each|cash)\b/gi;
+const NAMED_DOLLAR = /\b(?:usd|cad|cdn|aud|mxn)\b|[\d$] ?us\b|\bus ?\$/i;
 
 const CURRENCY_OF_SIGN: Record<string, string> = { '€': 'EUR', '£': 'GBP' };
 
 const signsOf = memoize((currency: string) => formatPrice(0, currency));
+const valueOf = (amount: string): number => Number(amount.replaceAll(',', ''));
+/** "$900-2004 Civic" is a price and a year. */
+const isRange = (from: string, upTo: string): boolean =>
+  valueOf(upTo) > valueOf(from) && !isYear(upTo);
+const isLetter = (character: string): boolean =>
+  character.toLowerCase() !== character.toUpperCase();
 
-export const tidyPrices = (line: string, currency: string): string => {
-  if (!/[$€£]/.test(line)) {
-    return line;
+export const tidyPrices = (typed: string, currency: string): string => {
+  if (!/[$€£]/.test(typed)) {
+    return typed;
   }
-  // A dollar is the ad's own kind of dollar, unless the line says which it means.
-  const currencyOf = (sign: string): string =>
-    signsOf(currency).includes(sign) &&
-    !/\b(?:usd?|cad|cdn|aud|mxn)\b/i.test(line)
-      ? currency
-      : CURRENCY_OF_SIGN[sign] ?? 'USD';
-  const print = (amount: string, sign: string): string =>
-    formatPrice(Number(amount.replaceAll(',', '')), currencyOf(sign));
+  const line = typed.replace(GLUED_TERMS, '$1 $2');
+  const namesDollar = NAMED_DOLLAR.test(line);
 
-  return line.replace(PRICE, (typed, ...groups: (string | undefined)[]) => {
-    const [, sign, amount, upTo, bareAmount, space, lastSign] = groups;
-    if (sign && amount) {
-      const isRange = Number(upTo) > Number(amount.replaceAll(',', ''));
-      const rest = upTo ? `-${isRange ? formatCount(Number(upTo)) : upTo}` : '';
-      return print(amount, sign) + rest;
-    }
-    // The year of "Civic 2012 $ negotiable" is no price.
-    return bareAmount && lastSign && !(space && isYear(bareAmount))
-      ? print(bareAmount, lastSign)
-      : typed;
-  });
+  // A dollar is the ad's own kind, unless the text says otherwise: "US$40", "$40 USD".
+  const print = (amount: string, sign: string, at: number): string => {
+    const isOwn =
+      signsOf(currency).includes(sign) &&
+      !namesDollar &&
+      !isLetter(line.charAt(at - 1));
+    return formatPrice(
+      valueOf(amount),
+      isOwn ? currency : CURRENCY_OF_SIGN[sign] ?? 'USD',
+    );
+  };
+
+  return line.replace(
+    PRICE,
+    (match, sign, amount, upTo, bareAmount, space, lastSign, at) => {
+      if (amount) {
+        const top =
+          upTo && isRange(amount, upTo) ? formatCount(valueOf(upTo)) : upTo;
+        return print(amount, sign, at) + (top ? `-${top}` : '');
+      }
+      // The year of "Civic 2012 $ negotiable" is no price.
+      return bareAmount && !(space && isYear(bareAmount))
+        ? print(bareAmount, lastSign, at)
+        : match;
+    },
+  );
 };

@@ -30,8 +30,12 @@ const SHORTEST_STEM = 3;
 const INFLECTION = /(?:ies|ier|iest|est|ers?|e?s)$/;
 const COMMON_ENDING =
   /...(?:ings?|[^e]ed|[^l]ly|lly|[st]ions?|ments?|[nl]ess|[ai]ble|ful|ous|[st]ive|it(?:y|ies)|izes?|is[mt]s?|ical|[ae]nces?)$/;
-const UNSAYABLE =
-  /^(?!s?[cpt]h|s[cpt][lr]|sh|mc|[bcfgkps]l|[bcdfgkptw]r|s[ckmnpqtvw]|[dkt]w|kn|wh|rh)[^aeiouy]{2}|[^aeiouy]{5}|[^aeiouyn][xjqv]$/;
+const SAYABLE_START =
+  /^(?:[^aeiouy]?|s?[cpt]h[lmnrw]?|s[cpt][lr]|shr?|mc.|[bcfgkps]l|[bcdfgkptw]r|s[ckmnpqtvw]|[dkt]w|kn|[krw]h)[aeiouy]/;
+const UNSAYABLE = /[^aeiouy]{6}|[^aeiouyn][xjqv]$/;
+// Of four letters, only the plainest shapes are more often a name than an acronym.
+const SHORT_NAME =
+  /^[^aeiou](?:.[aeiouy][^jqv]|[aeiouy](?:.[aeiouy]|(.)\1|ck|l[dkt]|n[dgkt]|r[dkmnt]|s[ht]))$/;
 const isNumberEnding = among('st nd rd th x');
 
 const common = (word: string): Spelling => ({
@@ -82,26 +86,37 @@ const inflected = (
   return stems.some(base => lookUp(base) === base) ? common(word) : undefined;
 };
 
+const soundsLikeName = (key: string): boolean => {
+  const isLatin = key < '\u0370';
+  const isSayable =
+    !isLatin || (SAYABLE_START.test(key) && !UNSAYABLE.test(key));
+  return isSayable && (key.length > LONGEST_CODE || SHORT_NAME.test(key));
+};
+
 const guessed = (word: string, key: string): Spelling => {
   if (COMMON_ENDING.test(key)) {
     return common(word);
   }
-  const isLatin = key < '\u0370';
-  return word.length <= LONGEST_CODE || (isLatin && UNSAYABLE.test(key))
-    ? coded(word)
-    : {
+  return soundsLikeName(key)
+    ? {
         text: asName(word),
         kind: 'guess',
         isProof: word.length > LONGEST_ACRONYM,
-      };
+      }
+    : coded(word);
 };
 
-/** "8TH", "80CC", "2BED" and "4X4" have a spelling; "2BR", "120K" and "X5" are codes. */
+/** "8TH", "80CC", "4X4" and "MAZDA3" have a spelling; "2BR", "120K" and "X5" are codes. */
 const numbered = (word: string, lookUp: LookUp): Spelling => {
   const isSpelled = (part: string): boolean =>
     isNumberEnding(part) ||
     isUnit(part) ||
     (part.length > 2 && spell(part.toUpperCase(), lookUp).kind === 'common');
+  const digit = word.search(/\d/);
+  const head = digit >= LONGEST_CODE && spell(word.slice(0, digit), lookUp);
+  if (head && head.kind === 'name') {
+    return withEnding(head, word.slice(digit));
+  }
   const lower = word.toLowerCase();
   const isMeasure =
     startsWithDigit(word) &&
@@ -115,7 +130,7 @@ const elided = (word: string, at: number, lookUp: LookUp): Spelling => {
   if (startsWithDigit(head)) {
     return coded(tail === 'S' ? `${word.slice(0, -1)}s` : word);
   }
-  if (tail === 'T') {
+  if (tail === 'T' && head.endsWith('N')) {
     return common(word);
   }
   if (head === 'O' && tail !== 'CLOCK') {
@@ -130,7 +145,7 @@ export const spell = (word: string, lookUp: LookUp): Spelling => {
   if (entry) {
     return listed(word, entry);
   }
-  if (word.length > LONGEST_WORD || /[.&:]/.test(word)) {
+  if (word.length > LONGEST_WORD || /[.&:@$]/.test(word)) {
     return coded(word);
   }
   const apostrophe = word.search(/['’]/);

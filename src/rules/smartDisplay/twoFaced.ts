@@ -1,6 +1,5 @@
 /** Words that are a code in one place and a plain word in another: "CALL US", "US ARMY". */
 
-import { asName } from './spelling';
 import { among, startsWithDigit } from '../vocabulary';
 import { isUnit, isYear } from './wordKinds';
 
@@ -13,10 +12,10 @@ export interface Neighbours {
   followsName: boolean;
 }
 
-type Face = 'code' | 'word' | 'name';
+type Face = 'code' | 'common' | 'name';
 type Rule = (around: Neighbours) => Face;
 
-const wordIf = (condition: boolean): Face => (condition ? 'word' : 'code');
+const wordIf = (condition: boolean): Face => (condition ? 'common' : 'code');
 const nameIf = (condition: boolean, otherwise: Face): Face =>
   condition ? 'name' : otherwise;
 
@@ -37,6 +36,14 @@ const comesBeforeDate = among(
   'avail available by early for from in late mid of since starting thru til till until',
 );
 const isDayWord = among('and every fri house on only open sale sat sun this');
+const isRateWord = among('a cu low per sq');
+const comesBeforePerson = among('call contact text thanks');
+const isSchoolWord = among(
+  'camp education instructor instructors teacher teachers tutor tutors',
+);
+const isSizeWord = among(
+  'cm d deep ft h high in inch inches l long tall w wide',
+);
 const isDoorCount = among('2 3 4 5');
 const isLensWord = among('ii lens stm usm');
 const isTruckSize = among('1500 2500 3500 pickup promaster truck van');
@@ -50,17 +57,20 @@ const state: Rule = ({ followsName, gapBefore, gapAfter, next }) => {
 };
 const unit: Rule = ({ previous, gapBefore }) =>
   wordIf(
-    (startsWithDigit(previous) && gapBefore.length < 4) ||
-      ['sq', 'cu', 'per'].includes(previous),
+    (startsWithDigit(previous) && gapBefore.length < 4) || isRateWord(previous),
   );
 const month: Rule = ({ previous, next }) =>
-  nameIf(startsWithDigit(next) || comesBeforeDate(previous), 'word');
+  nameIf(startsWithDigit(next) || comesBeforeDate(previous), 'common');
 const isDay = ({ previous, next }: Neighbours): boolean =>
   startsWithDigit(next) ||
   next === 'sun' ||
   (isDayWord(previous) && (!next || isDayWord(next)));
 const street: Rule = ({ previous }) =>
   isDoorCount(previous) ? 'code' : 'name';
+const prefix: Rule = ({ gapAfter, next }) =>
+  wordIf(gapAfter === '-' && !startsWithDigit(next));
+const person: Rule = ({ previous }) =>
+  nameIf(comesBeforePerson(previous), 'common');
 const standsAlone = ({ gapBefore, gapAfter, next }: Neighbours): boolean =>
   !!next && /^ [$"“(]?$/.test(gapAfter) && !/[/#&-]$/.test(gapBefore);
 
@@ -74,9 +84,12 @@ const RULES = new Map<string, Rule>(
     act: ({ previous, next }) =>
       wordIf(!/^(?:p?sat|prep|test|tutor)/.test(next) && previous !== 'sat'),
     am: ({ previous, next }) => wordIf(previous === 'i' || next === 'i'),
-    as: () => 'word',
-    at: ({ next, gapAfter }) => wordIf(!!next && !/^[,/]/.test(gapAfter)),
+    as: () => 'common',
+    at: ({ next, gapAfter }) => wordIf(!!next && !/^[,./]/.test(gapAfter)),
+    bill: person,
+    don: person,
     dr: street,
+    frank: person,
     hi: state,
     in: state,
     is: ({ previous, next }) =>
@@ -84,8 +97,10 @@ const RULES = new Map<string, Rule>(
     it: ({ previous, next }) =>
       wordIf(!isComputerWork(next) && !isRank(previous)),
     march: month,
+    mark: person,
     may: month,
     me: state,
+    mt: ({ gapAfter }) => nameIf(gapAfter === '. ', 'code'),
     n: around =>
       wordIf(
         !!around.previous &&
@@ -97,15 +112,20 @@ const RULES = new Map<string, Rule>(
     oh: state,
     on: state,
     or: state,
+    pat: person,
     ram: ({ previous, next }) =>
       nameIf(
         previous === 'dodge' || isYear(previous) || isTruckSize(next),
         'code',
       ),
     rd: street,
+    re: prefix,
+    rob: person,
     sat: around => nameIf(isDay(around), 'code'),
     st: street,
-    sun: around => nameIf(isDay(around), 'word'),
+    stem: ({ next }) => wordIf(!isSchoolWord(next)),
+    sun: around => nameIf(isDay(around), 'common'),
+    un: prefix,
     us: ({ previous, next }) => wordIf(takesUs(previous) && !isAmerican(next)),
     w: ({ gapAfter, next }) =>
       wordIf(
@@ -119,21 +139,11 @@ const RULES = new Map<string, Rule>(
       wordIf(
         !followsName &&
           startsWithDigit(next) &&
-          (startsWithDigit(previous) ||
-            /^(?:[hwdl]|in|ft|cm|wide|long|high|tall|deep|inch|inches)$/.test(
-              previous,
-            )),
+          (startsWithDigit(previous) || isSizeWord(previous)),
       ),
   }),
 );
 
-/** The spelling of a two-faced word in a shouted passage; undefined for any other word. */
-export const spellTwoFaced = (
-  word: string,
-  around: Neighbours,
-): string | undefined => {
-  const lower = word.toLowerCase();
-  const rule =
-    RULES.get(lower) ?? (word.length < 3 && isUnit(lower) ? unit : undefined);
-  return rule && { code: word, word: lower, name: asName(word) }[rule(around)];
-};
+/** The rule that chooses between a word's faces, if it has more than one. Takes lower case. */
+export const ruleFor = (word: string, isCode: boolean): Rule | undefined =>
+  RULES.get(word) ?? (isCode && isUnit(word) ? unit : undefined);

@@ -1,0 +1,56 @@
+/** Tells a sign that says something from an ornament that looks the same. */
+
+import { among, startsWithDigit } from '../vocabulary';
+import type { Place } from './gaps';
+
+const LONGEST_SIGN = 12;
+
+const isWelcome = among('allowed friendly ok okay welcome');
+
+/** "24*36", a footnote, or the bullet of a list. */
+const isUsefulStar = (
+  gap: string,
+  place: Place,
+  isOnlyStar: boolean,
+): boolean => {
+  const { previous, next, part } = place;
+  if (!previous) {
+    return isOnlyStar && part === 'body' && !!next;
+  }
+  return (
+    (startsWithDigit(previous.slice(-1)) &&
+      startsWithDigit(next) &&
+      /^["'”]*( ?)\*\1$/.test(gap)) ||
+    (isOnlyStar && (next ? /^\*[.,)]? $/ : /^\*[.)]?$/).test(gap))
+  );
+};
+
+/** "~500 sq ft" and "5~10". */
+const isAbout = (gap: string, { previous, next }: Place): boolean =>
+  startsWithDigit(next) &&
+  /^["'.,:]? ?\(?~\$?$/.test(gap) &&
+  (gap[0] !== '~' || !previous || startsWithDigit(previous));
+
+/** "🚫 pets", "🐶 OK", "5★" and "SF → LA". */
+const isPictureWord = (gap: string, { previous, next }: Place): boolean =>
+  /(?<!🚫|❌)(?:🚫|❌)(?!🚫|❌)|🚭|🔟|🆓/.test(gap) ||
+  ((isWelcome(next.toLowerCase()) || previous.toLowerCase() === 'no') &&
+    /🐶|🐕|🐱|🐈|🐾|🚬/.test(gap)) ||
+  (previous.length === 1 &&
+    startsWithDigit(previous) &&
+    /^[★⭐] ?$/.test(gap)) ||
+  (!!previous && !!next && gap.trim() === '→');
+
+export const saysSomething = (
+  gap: string,
+  place: Place,
+  isOnlyStar: boolean,
+): boolean => {
+  if (gap.length > LONGEST_SIGN) {
+    return false;
+  }
+  if (gap.includes('*')) {
+    return isUsefulStar(gap, place, isOnlyStar);
+  }
+  return gap.includes('~') ? isAbout(gap, place) : isPictureWord(gap, place);
+};
