@@ -20,6 +20,7 @@ const settingsSchema = z.object({
   crashReports: z.boolean().default(true),
   termsAcceptedAt: z.string().nullable().default(null),
   pencilHintSeen: z.boolean().default(false),
+  unreadableAcknowledged: z.int().default(0),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 export type SettingsStore = StoredValue<Settings>;

@@ -1,0 +1,71 @@
+/** An icon with its label, for a bar at the foot of the screen. */
+
+import React, { type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { size, space, type Tone } from '../../config/theme';
+import { useWindowShape } from '../../hooks/useWindowShape';
+import { Glyph, type Icon } from './Glyph';
+import { Touchable, type TouchableProps } from './Touchable';
+import { Type } from './Type';
+
+/** In points at the reader's text size. Any narrower and labels would be cut, so the icon grows instead. */
+const LABELLED_WIDTH = 300;
+const SIDE_BY_SIDE_WIDTH = 560;
+
+interface BarButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
+  icon: Icon;
+  label: string;
+  tone?: Tone;
+  /** Drawn over the icon's corner. */
+  children?: ReactNode;
+}
+
+export const BarButton = ({
+  icon,
+  label,
+  tone = 'faded',
+  children,
+  ...touchable
+}: BarButtonProps): ReactElement => {
+  const { width, textScale, short } = useWindowShape();
+  const room = width / textScale;
+  const labelled = room >= LABELLED_WIDTH;
+  return (
+    <Touchable
+      aria-label={label}
+      {...touchable}
+      style={[
+        styles.button,
+        short && room >= SIDE_BY_SIDE_WIDTH && styles.sideBySide,
+      ]}
+    >
+      <View>
+        <Glyph icon={icon} tone={tone} size={labelled ? size.icon : 32} />
+        {children}
+      </View>
+      {labelled && (
+        <Type
+          as="caption"
+          tone={tone}
+          centered
+          style={tone !== 'faded' && styles.strong}
+        >
+          {label}
+        </Type>
+      )}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: size.control,
+    minWidth: size.target,
+  },
+  sideBySide: { flexDirection: 'row', gap: space.sm },
+  strong: { fontWeight: '600' },
+});

@@ -1,0 +1,126 @@
+/** A bottom sheet over a scrim. Its content is mounted only while it is on screen. */
+
+import X from 'lucide-react-native/icons/x';
+import React, { type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { opacity, radius, size, space } from '../../config/theme';
+import { makeStyles } from '../../hooks/useEdition';
+import { useSheetTurn } from '../../hooks/useSheetTurn';
+import { IconButton } from './IconButton';
+import { Type } from './Type';
+
+const SLIDE_MS = 200;
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose(): void;
+  /** Buttons that stay in view while the content scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export const Sheet = ({
+  visible,
+  title,
+  onClose,
+  footer,
+  children,
+}: SheetProps): ReactElement | null => {
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { mounted, shown, onHidden } = useSheetTurn(visible);
+  // The library reads a duration of 0 as "use the default".
+  const duration = useReducedMotion() ? 1 : SLIDE_MS;
+
+  return mounted ? (
+    <Modal
+      aria-label={title}
+      isVisible={shown}
+      onModalHide={onHidden}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      backdropOpacity={opacity.scrim}
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={duration}
+      deviceWidth={width}
+      deviceHeight={height}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, { paddingTop: insets.top + space.md }]}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.head}>
+            <Type
+              as="title"
+              role="heading"
+              numberOfLines={3}
+              style={styles.title}
+            >
+              {title}
+            </Type>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  ) : null;
+};
+
+const useStyles = makeStyles(colors => ({
+  modal: { margin: 0 },
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.measure,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.paper,
+  },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.xs,
+    paddingLeft: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.ink,
+  },
+  title: { flex: 1, paddingTop: space.sm, paddingBottom: space.xs },
+  content: { gap: space.md, padding: space.md },
+  footer: {
+    paddingHorizontal: space.md,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+}));
