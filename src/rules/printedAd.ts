@@ -1,0 +1,50 @@
+/** An ad as its block prints and speaks it. */
+
+import { compact } from 'es-toolkit';
+import type { Listing } from '../../contract';
+import { formatPrice } from './money';
+import { tidyBody, tidyTitle } from './smartDisplay';
+
+const TEASER_LENGTH = 72;
+
+export interface PrintedAd {
+  title: string;
+  /** The opening words of the body. */
+  teaser: string;
+  /** Null when the ad names none, which is not the same as free. */
+  price: string | null;
+  place: string | null;
+}
+
+export const printedPrice = ({
+  price,
+  currency,
+}: Pick<Listing, 'price' | 'currency'>): string | null =>
+  price === null ? null : formatPrice(price, currency);
+
+/** Ends at a sentence where one ends late enough, and otherwise between words. */
+const shorten = (text: string): string => {
+  if (text.length <= TEASER_LENGTH) {
+    return text;
+  }
+  const opening = text.slice(0, TEASER_LENGTH + 1);
+  const sentences = /^.{24,}[\p{L}\d)]{3}[.!?](?= )/u.exec(opening)?.[0];
+  return sentences ?? `${opening.replace(/[\s,;:.-]+\S*$|.$/u, '')}…`;
+};
+
+export const printAd = (listing: Listing, smart: boolean): PrintedAd => {
+  // Only the opening is tidied: a body may run to 30,000 characters.
+  const opening = listing.body.trimStart().slice(0, 2 * TEASER_LENGTH);
+  const teaser = smart ? tidyBody(opening, listing.currency) : opening;
+  return {
+    title:
+      (smart && tidyTitle(listing.title, listing.currency)) || listing.title,
+    teaser: shorten(teaser.replace(/\s+/g, ' ').trim()),
+    price: printedPrice(listing),
+    place: listing.neighborhood?.trim() || null,
+  };
+};
+
+export const withDots = (
+  ...parts: (string | null | undefined | false)[]
+): string => compact(parts).join(' · ');

@@ -1,0 +1,2 @@
+export * from './createFeed';
+export type { FeedState, RegionTrouble } from './feedState';
