@@ -1,0 +1,75 @@
+/** The index of sections, in one to three ruled columns. */
+
+import { clamp } from 'es-toolkit';
+import React, { type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Category } from '../../../contract';
+import { space } from '../../config/theme';
+import { makeStyles } from '../../hooks/useEdition';
+import { useWindowShape } from '../../hooks/useWindowShape';
+import { dealIntoColumns, sectionsOf } from '../../rules/categories';
+import { countOf, formatCount } from '../../rules/money';
+import { LeaderRow, SectionHead, Type } from '../common';
+
+const NARROWEST_COLUMN = 280;
+
+interface SectionColumnsProps {
+  categories: Category[];
+  onOpen(categoryCode: string): void;
+}
+
+export const SectionColumns = ({
+  categories,
+  onOpen,
+}: SectionColumnsProps): ReactElement => {
+  const styles = useStyles();
+  const { width, textScale } = useWindowShape();
+  const columnCount = clamp(
+    Math.floor(width / (NARROWEST_COLUMN * textScale)),
+    1,
+    3,
+  );
+
+  const line = (
+    { code, name, count }: Category,
+    label: string = name,
+  ): ReactElement => (
+    <LeaderRow
+      key={code}
+      label={label}
+      spoken={count === undefined ? label : `${label}, ${countOf(count, 'ad')}`}
+      onPress={() => onOpen(code)}
+    >
+      <Type as="aside" tone="faded">
+        {count === undefined ? '›' : formatCount(count)}
+      </Type>
+    </LeaderRow>
+  );
+
+  return (
+    <View style={styles.columns}>
+      {dealIntoColumns(sectionsOf(categories), columnCount).map(
+        (sections, column) => (
+          <View
+            key={column}
+            style={[styles.column, column > 0 && styles.ruled]}
+          >
+            {sections.map(section => (
+              <View key={section.head.code}>
+                <SectionHead title={section.head.name} />
+                {section.categories.map(category => line(category))}
+                {line(section.head, `All ${section.head.name.toLowerCase()}`)}
+              </View>
+            ))}
+          </View>
+        ),
+      )}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(colors => ({
+  columns: { flexDirection: 'row', marginTop: space.xs },
+  column: { flex: 1, gap: space.sm, paddingHorizontal: space.md },
+  ruled: { borderLeftWidth: 1, borderColor: colors.ink },
+}));

@@ -1,0 +1,74 @@
+/** The chips over a page of ads, and the sheets that they open. */
+
+import React, { type ReactElement, type ReactNode, useState } from 'react';
+import type { Category, SearchTerms } from '../../../contract';
+import { useChangeSettings, useSetting } from '../../hooks/useSettings';
+import { countFilters } from '../../rules/filters';
+import { Chip, ChipRow } from '../common';
+import { FilterSheet } from '../filters/FilterSheet';
+import { RegionsSheet } from '../regions/RegionsSheet';
+
+interface SearchChipsProps {
+  terms: SearchTerms;
+  category: Category | undefined;
+  saveChip: ReactNode;
+  onChangeTerms(terms: SearchTerms): void;
+}
+
+export const SearchChips = ({
+  terms,
+  category,
+  saveChip,
+  onChangeTerms,
+}: SearchChipsProps): ReactElement => {
+  const [sheet, setSheet] = useState<'filters' | 'regions' | null>(null);
+  const change = useChangeSettings();
+  const hideCrossed = useSetting('hideCrossed');
+  const smartDisplay = useSetting('smartDisplay');
+  const filterCount = countFilters(terms.filters);
+  const regionCount = terms.regionIds.length;
+  const close = (): void => setSheet(null);
+
+  return (
+    <>
+      <ChipRow>
+        <Chip
+          label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
+          active={filterCount > 0}
+          onPress={() => setSheet('filters')}
+        />
+        {saveChip}
+        <Chip
+          role="checkbox"
+          label="Hide crossed-off"
+          active={hideCrossed}
+          onPress={() => change({ hideCrossed: !hideCrossed })}
+        />
+        <Chip
+          role="checkbox"
+          label="Smart display"
+          active={smartDisplay}
+          onPress={() => change({ smartDisplay: !smartDisplay })}
+        />
+        <Chip
+          label={regionCount > 1 ? `Regions · ${regionCount}` : 'Regions'}
+          active={regionCount > 1}
+          onPress={() => setSheet('regions')}
+        />
+      </ChipRow>
+      <FilterSheet
+        visible={sheet === 'filters'}
+        category={category}
+        filters={terms.filters}
+        onApply={filters => onChangeTerms({ ...terms, filters })}
+        onClose={close}
+      />
+      <RegionsSheet
+        visible={sheet === 'regions'}
+        regionIds={terms.regionIds}
+        onChange={regionIds => onChangeTerms({ ...terms, regionIds })}
+        onClose={close}
+      />
+    </>
+  );
+};

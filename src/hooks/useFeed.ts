@@ -1,0 +1,60 @@
+/** The ads that match a search, page by page. */
+
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { SearchTerms } from '../../contract';
+import { newestFirst } from '../rules/listingOrder';
+import { pageRequestOf } from '../rules/pageRequest';
+import { createFeed, type Feed, type FeedState } from '../services/feed';
+import { useServices } from './useServices';
+
+const PAGE_SIZE = 60;
+
+export type LiveFeed = FeedState &
+  Pick<Feed, 'refresh' | 'loadMore' | 'include'>;
+
+/** A new `terms` object starts the search again. */
+export const useFeed = (terms: SearchTerms): LiveFeed => {
+  const { catalog, connectivity } = useServices();
+  const feed = useMemo(
+    () =>
+      createFeed({
+        regionIds: terms.regionIds,
+        order: newestFirst,
+        fetchPage: (regionId, cursor, signal) =>
+          catalog.page(
+            regionId,
+            { ...pageRequestOf(terms, Date.now()), limit: PAGE_SIZE, cursor },
+            signal,
+          ),
+      }),
+    [catalog, terms],
+  );
+  useEffect(() => {
+    feed.refresh();
+    return feed.stop;
+  }, [feed]);
+  const state = useStore(feed.store);
+
+  // Back online, a reader deep in a saved copy keeps their place; anyone else gets today's.
+  const catchUp = useEffectEvent(() => {
+    if (state.savedCopy && state.listings.length <= PAGE_SIZE) {
+      feed.refresh();
+    } else {
+      state.troubles
+        .filter(({ kind }) => kind === 'failed')
+        .forEach(({ regionId }) => feed.include(regionId));
+    }
+  });
+  useEffect(
+    () => connectivity.subscribe(({ online }) => online && catchUp()),
+    [connectivity],
+  );
+
+  return {
+    ...state,
+    refresh: feed.refresh,
+    loadMore: feed.loadMore,
+    include: feed.include,
+  };
+};

@@ -1,0 +1,7 @@
+/** The screen on which an ad is read. */
+
+import { AdScreen } from '../screens/AdScreen';
+
+export const readingRoutes = {
+  Ad: { screen: AdScreen, linking: 'ad/:listingId' },
+};

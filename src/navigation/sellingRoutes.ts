@@ -1,0 +1,7 @@
+/** The seller's screens. */
+
+import { PostEditorScreen } from '../screens/PostEditorScreen';
+
+export const sellingRoutes = {
+  PostEditor: { screen: PostEditorScreen },
+};
