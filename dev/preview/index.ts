@@ -1,0 +1,65 @@
+/** Serves the browser entry, live for development or built for tests and benchmarks. */
+
+import express, { type Express } from 'express';
+import { join } from 'node:path';
+import { version } from '../../package.json';
+import type { Environment } from '../../src/config/environment';
+import { listen, type Listening } from '../listen';
+
+type Addresses = Pick<Environment, 'siteUrl' | 'cloudUrl'>;
+
+export const viteConfigFile = join(__dirname, 'vite.config.mts');
+const builtApp = join(__dirname, '../../.cache/web');
+
+const withEnvironment = (addresses: Addresses): Express => {
+  const environment: Environment = {
+    ...addresses,
+    appVersion: version,
+    publisher: {
+      name: 'Test Publisher',
+      contactEmail: 'publisher@example.com',
+      termsUrl: 'https://example.com/terms',
+      privacyUrl: 'https://example.com/privacy',
+    },
+  };
+  return express().get('/environment.json', (_, response) => {
+    response.json(environment);
+  });
+};
+
+export const buildApp = async (): Promise<void> => {
+  const { build } = await import('vite');
+  await build({ configFile: viteConfigFile });
+};
+
+export const serveBuiltApp = (
+  addresses: Addresses,
+  folder: string = builtApp,
+): Promise<Listening> =>
+  listen(
+    withEnvironment(addresses)
+      .use(express.static(folder))
+      .use((_, response) => response.sendFile('index.html', { root: folder })),
+  );
+
+/** Takes the next free port if this one is busy. */
+export const serveLiveApp = async (
+  addresses: Addresses,
+  port: number,
+): Promise<Listening> => {
+  const { createServer } = await import('vite');
+  const vite = await createServer({
+    configFile: viteConfigFile,
+    server: { host: '127.0.0.1', port },
+    plugins: [
+      {
+        name: 'environment',
+        configureServer: server => {
+          server.middlewares.use(withEnvironment(addresses));
+        },
+      },
+    ],
+  });
+  await vite.listen();
+  return { url: vite.resolvedUrls?.local[0] ?? '', close: () => vite.close() };
+};

@@ -1,0 +1,3 @@
+import type { MapTiles } from '../../../src/platform';
+
+export const browserMapTiles = {} as MapTiles;

@@ -1,0 +1,1 @@
+export { createRecordingNotifier as createBrowserNotifier } from '../../standIns/recordingNotifier';

@@ -1,0 +1,3 @@
+import type { PhotoFiles } from '../../../src/platform';
+
+export const browserPhotos = {} as PhotoFiles;

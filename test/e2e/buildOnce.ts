@@ -1,0 +1,1 @@
+export { buildApp as default } from '../../dev/preview';
