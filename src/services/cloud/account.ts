@@ -55,10 +55,10 @@ export const createCloudAccount = ({
     });
 
   const enter = async (granted: CloudSession): Promise<void> => {
-    const { accountId: id, email } = granted;
+    const { accountId: id, email, serverTime } = granted;
     await changeOwner(async () => {
       await session.begin(granted);
-      await replica.open({ id, email });
+      await replica.open({ id, email }, serverTime);
     });
     onSignIn();
   };

@@ -3,6 +3,7 @@
 import { omit } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Listing, ListingMark, MarkKind } from '../../../contract';
+import { mergeMark } from '../../../contract/merge';
 import { tierOf } from '../../rules/limits';
 import type { EntitlementStore } from '../entitlement';
 import type { Clock } from './clock';
@@ -79,7 +80,9 @@ export const createMarks = (
     set,
     clear,
     restore: (listingId, previous) =>
-      previous ? ledger.submit([edited(previous)]) : clear(listingId),
+      previous
+        ? ledger.submit([mergeMark(find(listingId), edited(previous))])
+        : clear(listingId),
     setNote: (listingId, text) => {
       const mark = find(listingId);
       const note = text.trim();

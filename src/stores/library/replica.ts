@@ -35,7 +35,7 @@ export interface ReplicaState extends Progress {
 export interface Replica {
   store: StoreApi<ReplicaState>;
   /** Switches to an account's records. Those made while signed out join them. */
-  open(owner: Owner, serverTime?: string): Promise<void>;
+  open(owner: Owner, serverTime: string): Promise<void>;
   /** Switches to an empty library. The account's records and queue stay stored. */
   close(): Promise<void>;
   /** Closes the account's library and deletes it from the device. */
@@ -112,7 +112,7 @@ export const createReplica = (
     open: async (owner, serverTime) => {
       if (owner.id !== store.getState().owner?.id) {
         // Reading takes a while, and the server's time is only true now.
-        const errorMs = serverTime ? clock.errorAgainst(serverTime) : 0;
+        const errorMs = clock.errorAgainst(serverTime);
         const commit = await prepare(owner);
         disk.write(OWNER_KEY, owner);
         commit(clock.correct(errorMs));
