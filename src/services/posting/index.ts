@@ -1,7 +1,14 @@
+import {
+  type AccountRoll,
+  createAccountRoll,
+} from '../../stores/selling/accounts';
 import type { Core, Feature } from '../core';
 
-export type Selling = Feature;
+export interface Selling extends Feature {
+  accounts: Pick<AccountRoll, 'store'>;
+}
 
-export const createSelling = (_core: Core): Selling => ({
-  load: async () => undefined,
-});
+export const createSelling = ({ disk }: Core): Selling => {
+  const accounts = createAccountRoll(disk);
+  return { accounts, load: accounts.load };
+};
