@@ -24,7 +24,7 @@ const CROWD = 4;
 
 export const createTwinIndex = <T>(): TwinIndex<T> => {
   const byId = new Map<string, Entry<T>>();
-  const byKey = new Map<string, Entry<T>[]>();
+  const byKey = new Map<number, Entry<T>[]>();
   let added = 0;
 
   const remove = (listingId: string): void => {
