@@ -4,16 +4,22 @@ import type { Listing } from '../../contract';
 import { Refusal } from './refusal';
 import { regionsById, requireRegion, type SiteRegion } from './regions';
 
-/** An ad before the site has numbered and filed it. */
+/** An ad before the site has numbered, dated and filed it. */
 export type Notice = Omit<
   Listing,
-  'id' | 'regionId' | 'currency' | 'updatedAt' | 'url' | 'removed'
+  'id' | 'regionId' | 'currency' | 'postedAt' | 'updatedAt' | 'url' | 'removed'
 >;
+
+/** Fits any site: its `imageUrls` are paths, and its age counts back from the site's start. */
+export type StockAd = Notice & { ageMs: number };
 
 export interface Board {
   newId(regionId: string): string;
   urlOf(id: string): string;
-  put(regionId: string, notice: Notice & Partial<Listing>): Listing;
+  put(
+    regionId: string,
+    notice: Notice & Partial<Listing> & { postedAt: string },
+  ): Listing;
   /** Finds removed ads too. */
   find(id: string): Listing | undefined;
   /** Refuses an ad that is missing or removed. */
@@ -31,11 +37,12 @@ const ADS_PER_MISSING_RELAY = 9;
 
 export const createBoard = (
   siteUrl: string,
-  stockOf: (region: SiteRegion) => Notice[],
+  stockOf: (region: SiteRegion) => StockAd[],
 ): Board => {
   const ads = new Map<string, Listing>();
   const stocked = new Set<string>();
   const relayless = new Set<string>();
+  const openedAt = Date.now();
   let nextNumber = FIRST_NEW_NUMBER;
 
   const newId: Board['newId'] = regionId => `${regionId}-${nextNumber++}`;
@@ -63,9 +70,14 @@ export const createBoard = (
       return;
     }
     stocked.add(regionId);
-    stockOf(region).forEach((notice, index) => {
+    stockOf(region).forEach(({ ageMs, ...notice }, index) => {
       const id = `${regionId}-${FIRST_STOCK_NUMBER + index}`;
-      put(regionId, { id, ...notice });
+      put(regionId, {
+        ...notice,
+        id,
+        postedAt: new Date(openedAt - ageMs).toISOString(),
+        imageUrls: notice.imageUrls.map(path => siteUrl + path),
+      });
       if ((index + 1) % ADS_PER_MISSING_RELAY === 0) {
         relayless.add(id);
       }

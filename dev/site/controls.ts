@@ -100,12 +100,9 @@ export const createControls = ({
     categoryCode = 'motorcycles',
     title,
   }: Partial<Posting | Listing>): WrittenAd => {
-    const ad = writeAd(
-      { dice, siteUrl, region: requireRegion(regionId) },
-      categoryCode,
-    );
+    const ad = writeAd(categoryCode, requireRegion(regionId), dice);
     return title === undefined
-      ? ad
+      ? { ...ad, imageUrls: ad.imageUrls.map(path => siteUrl + path) }
       : {
           ...ad,
           title,
@@ -122,7 +119,8 @@ export const createControls = ({
       placeNamedIn(partial.neighborhood ?? '', requireRegion(ad.regionId)) ??
       ad.place;
     return board.put(ad.regionId, {
-      ...toNotice({ ...ad, place }, postedAt, dice),
+      ...toNotice({ ...ad, place }, dice),
+      postedAt,
       ...given(partial),
     });
   };

@@ -114,6 +114,10 @@ export const fieldsByKey = new Map(
     .map(field => [field.key, field]),
 );
 
+/** NaN, which is within no bound, where the value holds no number. */
+export const numberIn = (value: string): number =>
+  Number(value.replaceAll(',', '').match(/\d+(\.\d+)?/)?.[0]);
+
 export const printValue = (value: Filters[string]): string => {
   if (typeof value === 'boolean') {
     return value ? 'yes' : 'no';

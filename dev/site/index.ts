@@ -9,6 +9,7 @@ import { createFaults } from './faults';
 import { Refusal, sendRefusal } from './refusal';
 import { HOME_REGION_ID } from './regions';
 import { contactRoutes, type Mailbag } from './routes/contact';
+import { pageRoutes } from './routes/pages';
 import { pictureRoutes } from './routes/pictures';
 import { readingRoutes } from './routes/reading';
 import { sellingRoutes } from './routes/selling';
@@ -44,12 +45,11 @@ export const startSite = async ({
   const app = express();
   const server = await listen(app, port);
   const siteUrl = server.url;
-  const openedAt = Date.now();
 
   const board = createBoard(siteUrl, region =>
     fileAds && region.id === HOME_REGION_ID
-      ? fileStock({ region, siteUrl, openedAt }, fileAds)
-      : generatedStock({ region, siteUrl, openedAt }),
+      ? fileStock(region, fileAds)
+      : generatedStock(region),
   );
   const faults = createFaults(board);
   const mailbag: Mailbag = { replies: [], reports: [] };
@@ -65,11 +65,13 @@ export const startSite = async ({
     ledger,
     desk,
   });
-  addStartingAds(controls);
+  // A file's ads have their region to themselves.
+  addStartingAds(controls, fileAds ? 'sacramento' : HOME_REGION_ID);
 
   app.use(
     cors({ exposedHeaders: ['Retry-After'], maxAge: 7200 }),
     pictureRoutes(),
+    pageRoutes(board, controls, faults),
     express.json({ limit: '1mb' }),
     faults.inject,
     readingRoutes(board),

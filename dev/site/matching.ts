@@ -5,7 +5,7 @@ import type { PageRequest } from '../../contract/site';
 import { coordinatesOf, haversineKm } from '../../src/rules/distance';
 import { fold, wordsOf } from '../../src/rules/text';
 import { categoriesUnder } from './categories';
-import { fieldsByKey, printValue, type SiteField } from './fields';
+import { fieldsByKey, numberIn, printValue, type SiteField } from './fields';
 import { Refusal } from './refusal';
 
 type Test = (ad: Listing) => boolean;
@@ -42,10 +42,6 @@ const categoryTest = (code: string): Test => {
 
 const valueOf = (ad: Listing, field: SiteField): string =>
   ad.attributes.find(({ label }) => label === field.attribute)?.value ?? '';
-
-/** NaN, which is within no bound, where the text holds no number. */
-const numberIn = (text: string): number =>
-  Number(text.replaceAll(',', '').match(/\d+(\.\d+)?/)?.[0]);
 
 const fieldTest = (key: string, wanted: Filters[string]): Test => {
   const [, name = key, bound] = key.match(/^(.+)(Min|Max)$/) ?? [];

@@ -9,8 +9,8 @@ export const SHOT_COUNT = 4;
 export const UNPAINTED = 'plain';
 
 /** One subject is shot several ways; several subjects, such as a home's rooms, once each. */
-export const pictureUrls = (
-  { dice, siteUrl }: { dice: Dice; siteUrl: string },
+export const picturePaths = (
+  dice: Dice,
   subjects: string[],
   color: string = UNPAINTED,
 ): string[] => {
@@ -20,6 +20,6 @@ export const pictureUrls = (
   )}`;
   const shots = range(subjects.length === 1 ? dice.between(2, SHOT_COUNT) : 1);
   return subjects.flatMap(subject =>
-    shots.map(shot => `${siteUrl}/pictures/${subject}/${look}/${shot}.jpg`),
+    shots.map(shot => `/pictures/${subject}/${look}/${shot}.jpg`),
   );
 };

@@ -24,8 +24,8 @@ const DRAWN_HUES: Record<string, number> = {
   motorcycle: 20,
   pickup: 20,
   scooter: 20,
-  sofa: 270,
-  suv: 270,
+  sofa: 28,
+  suv: 285,
 };
 
 export const isPaint = (color: string): boolean => Object.hasOwn(PAINTS, color);

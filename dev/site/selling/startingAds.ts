@@ -28,11 +28,14 @@ const ROWS: Row[] = [
   [second, 'computers', 'active', 30],
 ];
 
-export const addStartingAds = ({ addMyAd }: SiteControls): void => {
+export const addStartingAds = (
+  { addMyAd }: SiteControls,
+  regionId: string,
+): void => {
   for (const [email, categoryCode, state, hoursOld] of ROWS) {
     const postedAt = hoursOld
       ? subHours(Date.now(), hoursOld).toISOString()
       : null;
-    addMyAd(email, { categoryCode, state, postedAt });
+    addMyAd(email, { regionId, categoryCode, state, postedAt });
   }
 };

@@ -7,7 +7,10 @@ import { z } from 'zod';
 import { Refusal } from '../refusal';
 
 const phrasesSchema = z.array(z.string()).min(1);
-const factsSchema = z.record(z.string(), z.coerce.string()).default({});
+const factsSchema = z
+  .record(z.string(), z.coerce.string())
+  .default({})
+  .transform(facts => Object.entries(facts));
 
 const itemSchema = z.object({
   name: z.string(),
@@ -47,10 +50,8 @@ const categories = new Map(
 );
 const pools = new Map(files.flatMap(file => Object.entries(file.pools)));
 
-export const hasCopy = (code: string): boolean => categories.has(code);
-
 export const copyFor = (categoryCode: string): CategoryCopy => {
-  const copy = categories.get(categoryCode) ?? categories.get('furniture');
+  const copy = categories.get(categoryCode);
   if (!copy) {
     throw new Refusal(
       'bad_request',

@@ -1,18 +1,13 @@
 /** Gives a file's ads the category, time, place and pictures that they lack. */
 
 import { wordsOf } from '../../../src/rules/text';
-import type { Notice } from '../board';
+import type { StockAd } from '../board';
 import { categoriesByCode } from '../categories';
-import { pictureUrls } from '../pictures/address';
-import { placeNamedIn } from '../regions';
+import { picturePaths } from '../pictures/address';
+import { placeNamedIn, type SiteRegion } from '../regions';
 import type { FileAd } from './adsFile';
 import { createDice } from './dice';
-import {
-  newPosterKey,
-  pinNear,
-  postedAtDepth,
-  type StockOrder,
-} from './notice';
+import { newPosterKey, pinNear, ageAtDepth } from './notice';
 
 type Shelf = [
   kind: string,
@@ -79,7 +74,7 @@ const shelfFor = ({ kind, title, attributes }: FileAd): Shelf => {
 const attributesOf = (
   ad: FileAd,
   categoryCode: string,
-): Notice['attributes'] => {
+): FileAd['attributes'] => {
   const stated = ad.attributes.map(({ label, value }) =>
     /^engine displacement/i.test(label)
       ? { label: 'engine', value: value.replace(/^\d+$/, '$& cc') }
@@ -101,10 +96,7 @@ const attributesOf = (
   return [...implied, ...stated];
 };
 
-export const fileStock = (
-  { region, siteUrl, openedAt }: StockOrder,
-  ads: FileAd[],
-): Notice[] => {
+export const fileStock = (region: SiteRegion, ads: FileAd[]): StockAd[] => {
   const dice = createDice('file');
   return ads.map((ad, index) => {
     const [, categoryCode, pictures] = shelfFor(ad);
@@ -120,9 +112,9 @@ export const fileStock = (
       body: ad.body,
       price: ad.price,
       attributes,
-      imageUrls: pictureUrls({ dice, siteUrl }, pictures, color),
+      imageUrls: picturePaths(dice, pictures, color),
       neighborhood: ad.neighborhood ?? place.name,
-      postedAt: postedAtDepth(openedAt, index / ads.length),
+      ageMs: ageAtDepth(index / ads.length),
       posterKey: newPosterKey(dice),
       ...pinNear(place, dice),
     };

@@ -1,69 +1,71 @@
 /** The ads that a region starts with. */
 
-import { range } from 'es-toolkit';
-import type { Notice } from '../board';
+import { memoize, range, sumBy } from 'es-toolkit';
+import type { StockAd } from '../board';
 import { categories } from '../categories';
-import { hasCopy } from './copyBook';
-import { createDice } from './dice';
+import type { SiteRegion } from '../regions';
+import { createDice, type Dice } from './dice';
 import { withHabits } from './habits';
-import { pinNear, postedAtDepth, toNotice, type StockOrder } from './notice';
-import { writeAd, type Writer } from './writeAd';
+import { ageAtDepth, toNotice } from './notice';
+import { writeAd, type WrittenAd } from './writeAd';
 
 const ADS_PER_REPOST = 150;
 const CROSS_POSTED_CATEGORIES = ['motorcycles', 'cars', 'bicycles'];
 const CROSS_POST_COUNT = 9;
+const MOST_TEXT_IN_COMMON = 0.4;
+
+/** Chance sometimes writes much the same ad twice, and the app would take it for a repost. */
+const withoutLookalikes = (ads: WrittenAd[]): WrittenAd[] => {
+  const bodiesByTitle = new Map<string, string[]>();
+  return ads.filter(({ title, body }) => {
+    const earlier = bodiesByTitle.get(title) ?? [];
+    const sentences = body.split(/\.\s+/);
+    const lengthAlsoIn = (other: string): number =>
+      sumBy(sentences, each => (other.includes(each) ? each.length : 0));
+    bodiesByTitle.set(title, [...earlier, body]);
+    return earlier.every(
+      other => lengthAlsoIn(other) < body.length * MOST_TEXT_IN_COMMON,
+    );
+  });
+};
 
 /** Every region of one state or province writes these from the same seed, and so shares them. */
-const crossPosts = (
-  { region, siteUrl, dice }: Writer,
-  openedAt: number,
-): Notice[] => {
-  const place = { ...dice.pick(region.places), name: region.area };
-  const writer = {
-    dice: createDice(region.area),
-    siteUrl,
-    region: { ...region, places: [place] },
-  };
+const crossPosts = (region: SiteRegion, dice: Dice): StockAd[] => {
+  const sharedDice = createDice(region.area);
+  const anywhere = { ...region, places: [{ ...region, name: 'town' }] };
   return range(CROSS_POST_COUNT).map(index => {
-    const ad = writeAd(writer, writer.dice.deal(CROSS_POSTED_CATEGORIES));
-    const depth = (index + 1) / 50 + dice.between(0, 100) / 100_000;
-    const local = dice.pick(region.places);
+    const ad = writeAd(
+      sharedDice.deal(CROSS_POSTED_CATEGORIES),
+      anywhere,
+      sharedDice,
+    );
     return {
-      ...toNotice(ad, postedAtDepth(openedAt, depth), writer.dice),
-      ...pinNear(local, dice),
-      neighborhood: local.name,
+      ...toNotice({ ...ad, place: dice.pick(region.places) }, sharedDice),
+      ageMs: ageAtDepth((index + 1) / 50 + dice.between(0, 100) / 100_000),
     };
   });
 };
 
-export const generatedStock = ({
-  region,
-  siteUrl,
-  openedAt,
-}: StockOrder): Notice[] => {
+/** Written once a process, since every browser test starts a site of its own. */
+export const generatedStock = memoize((region: SiteRegion): StockAd[] => {
   const dice = createDice(region.id);
-  const writer = { dice, region, siteUrl };
   const weightedCodes = categories
-    .filter(category => hasCopy(category.code))
     .filter(category => category.isOfferedIn(region))
     .flatMap(({ code, share }) => Array<string>(share).fill(code));
-  const postedAtIndex = (index: number): string =>
-    postedAtDepth(
-      openedAt,
-      (index + dice.between(0, 99) / 100) / region.adCount,
-    );
+  const ageAt = (index: number): number =>
+    ageAtDepth((index + dice.between(0, 99) / 100) / region.adCount);
 
-  const originals = range(region.adCount).map(index => {
-    const ad = writeAd(writer, dice.deal(weightedCodes));
-    return withHabits(toNotice(ad, postedAtIndex(index), dice), dice);
-  });
+  const written = range(region.adCount).map(() =>
+    writeAd(dice.deal(weightedCodes), region, dice),
+  );
+  const originals = withoutLookalikes(written).map((ad, index) => ({
+    ageMs: ageAt(index),
+    ...withHabits(toNotice(ad, dice), dice),
+  }));
   const earlierPostings = originals.flatMap((ad, index) =>
     (index + 1) % ADS_PER_REPOST === 0
-      ? {
-          ...ad,
-          postedAt: postedAtIndex(dice.between(index + 1, region.adCount)),
-        }
+      ? { ...ad, ageMs: ageAt(dice.between(index + 1, region.adCount)) }
       : [],
   );
-  return [...originals, ...earlierPostings, ...crossPosts(writer, openedAt)];
-};
+  return [...originals, ...earlierPostings, ...crossPosts(region, dice)];
+});

@@ -1,4 +1,4 @@
-/** Gives an ad its time, its pin and its poster. */
+/** Gives an ad its age, its pin and its poster. */
 
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { round } from 'es-toolkit';
@@ -6,23 +6,16 @@ import type { Coordinates } from '../../../src/rules/distance';
 import type { Notice } from '../board';
 import { categoriesByCode } from '../categories';
 import { toAttributes } from '../fields';
-import { DRY_DEGREES, type SiteRegion } from '../regions';
+import { DRY_DEGREES } from '../regions';
 import type { Dice } from './dice';
 import type { WrittenAd } from './writeAd';
-
-export interface StockOrder {
-  region: SiteRegion;
-  siteUrl: string;
-  /** When the site started. All of its stock is older. */
-  openedAt: number;
-}
 
 const YOUNGEST_MS = 2 * millisecondsInMinute;
 const OLDEST_MS = 29 * millisecondsInDay;
 
 /** `depth` runs from 0, the newest ad, to 1. Recent days are the busiest, as older ads have sold. */
-export const postedAtDepth = (openedAt: number, depth: number): string =>
-  new Date(openedAt - YOUNGEST_MS - OLDEST_MS * depth ** 1.5).toISOString();
+export const ageAtDepth = (depth: number): number =>
+  YOUNGEST_MS + OLDEST_MS * depth ** 1.5;
 
 export const pinNear = (place: Coordinates, dice: Dice): Coordinates => {
   const scatter = (degrees: number): number =>
@@ -33,11 +26,7 @@ export const pinNear = (place: Coordinates, dice: Dice): Coordinates => {
 export const newPosterKey = (dice: Dice): string =>
   `p${dice.between(0, 2 ** 48).toString(36)}`;
 
-export const toNotice = (
-  ad: WrittenAd,
-  postedAt: string,
-  dice: Dice,
-): Notice => ({
+export const toNotice = (ad: WrittenAd, dice: Dice): Notice => ({
   categoryCode: ad.categoryCode,
   title: ad.title,
   body: ad.body,
@@ -48,7 +37,6 @@ export const toNotice = (
     ad.attributes,
   ),
   neighborhood: ad.place.name,
-  postedAt,
   posterKey: newPosterKey(dice),
   ...pinNear(ad.place, dice),
 });

@@ -1,87 +1,58 @@
 /** Writes one ad whose title, body, price, attributes and pictures agree. */
 
-import { upperFirst } from 'es-toolkit';
+import { memoize, upperFirst } from 'es-toolkit';
 import type { Filters } from '../../../contract';
 import type { Posting } from '../../../contract/site';
-import { formatCount, formatPrice } from '../../../src/rules/money';
+import { formatCount } from '../../../src/rules/money';
 import { categoriesByCode } from '../categories';
-import type { SiteField } from '../fields';
-import { pictureUrls } from '../pictures/address';
+import { numberIn, type SiteField } from '../fields';
+import { picturePaths } from '../pictures/address';
 import type { Place, SiteRegion } from '../regions';
 import { copyFor, poolNamed, type Item } from './copyBook';
 import type { Dice } from './dice';
+import { say, type Facts, type Wording } from './phrase';
 import { housingPremium, localAmount, worthLeft } from './prices';
 
+/** Its `imageUrls` are paths, since it is not yet on any site. */
 export interface WrittenAd extends Omit<Posting, 'locationText'> {
   place: Place;
 }
 
-export interface Writer {
-  dice: Dice;
-  region: SiteRegion;
-  siteUrl: string;
-}
-
-type Facts = Record<string, string>;
-
-/** Settles a phrase's `(either|or)`, `2..9`, `$40` and `<fact>`. */
-const fill = (
-  phrase: string,
-  facts: Facts,
-  { dice, region: { currency } }: Writer,
-): string =>
-  phrase
-    .replace(/\(([^()|]*\|[^()]*)\)/g, (_, choices: string) =>
-      dice.pick(choices.split('|')),
-    )
-    .replace(/(\d+)\.\.(\d+)/g, (_, min, max) =>
-      String(dice.between(Number(min), Number(max))),
-    )
-    .replace(/\$(\d+)/g, (_, dollars) =>
-      formatPrice(localAmount(Number(dollars), currency), currency),
-    )
-    .replace(/<(\w+)>/g, (slot, name) => facts[name] ?? slot);
+const THIS_YEAR = new Date().getFullYear();
 
 const mileageFacts = (miles: number): Facts => {
   const odometer = Math.ceil(miles / 100) * 100;
+  const inFull = formatCount(odometer);
   return {
     odometer: String(odometer),
-    miles: formatCount(odometer),
-    shortMiles:
-      odometer < 10_000
-        ? formatCount(odometer)
-        : `${Math.round(odometer / 1000)}k`,
+    miles: inFull,
+    shortMiles: odometer < 10_000 ? inFull : `${Math.round(odometer / 1000)}k`,
   };
 };
 
-const writeBody = (
-  outline: string,
-  item: Item,
-  facts: Facts,
-  writer: Writer,
-): string => {
+const poolNamesByParagraph = memoize((outline: string): string[][] =>
+  outline.split('/').map(paragraph =>
+    paragraph
+      .split(',')
+      .map(name => name.trim())
+      .filter(Boolean),
+  ),
+);
+
+const writeBody = (outline: string, item: Item, wording: Wording): string => {
   const used = new Set<string>();
-  const sentenceFrom = (poolName: string): string[] => {
-    const phrase = writer.dice.deal(
+  const sentenceFrom = (poolName: string): string => {
+    const phrase = wording.dice.deal(
       poolName === 'item' ? item.says : poolNamed(poolName),
     );
     if (used.has(phrase)) {
-      return [];
+      return '';
     }
     used.add(phrase);
-    return [upperFirst(fill(phrase, facts, writer))];
+    return upperFirst(say(phrase, wording));
   };
-  return fill(outline, facts, writer)
-    .split('/')
-    .map(paragraph =>
-      paragraph
-        .split(',')
-        .map(name => name.trim())
-        .filter(Boolean)
-        .flatMap(sentenceFrom)
-        .join(' '),
-    )
-    .filter(Boolean)
+  return poolNamesByParagraph(say(outline, wording))
+    .map(names => names.map(sentenceFrom).filter(Boolean).join(' '))
     .join('\n\n');
 };
 
@@ -89,40 +60,32 @@ const fieldValues = (fields: SiteField[], facts: Facts): Filters => {
   const values: Filters = {};
   for (const { key, type } of fields) {
     const fact = facts[key];
-    if (fact) {
-      values[key] = {
-        range: Number(fact.replace(/[^\d.]/g, '')),
-        boolean: fact === 'yes',
-        select: fact,
-        text: fact,
-      }[type];
+    if (fact && type === 'range') {
+      values[key] = numberIn(fact);
+    } else if (fact) {
+      values[key] = type === 'boolean' ? fact === 'yes' : fact;
     }
   }
   return values;
 };
 
-/** Leaves a name such as "iPhone" as it is. */
-const asHeadline = (title: string): string =>
-  /^.[A-Z]/.test(title) ? title : upperFirst(title);
-
-export const writeAd = (writer: Writer, categoryCode: string): WrittenAd => {
-  const { dice, region } = writer;
+export const writeAd = (
+  categoryCode: string,
+  region: SiteRegion,
+  dice: Dice,
+): WrittenAd => {
   const copy = copyFor(categoryCode);
   const category = categoriesByCode.get(categoryCode);
   const item = dice.deal(copy.items);
   const place = dice.pick(region.places);
 
   const facts: Facts = { place: place.name };
-  for (const [name, phrase] of Object.entries({
-    ...copy.facts,
-    ...item.facts,
-    name: item.name,
-  })) {
-    facts[name] = fill(phrase, facts, writer);
+  const wording = { dice, facts, currency: region.currency };
+  for (const [name, phrase] of [...copy.facts, ...item.facts]) {
+    facts[name] = say(phrase, wording);
   }
-  const yearsOld = facts.year
-    ? Math.max(1, new Date().getFullYear() - Number(facts.year))
-    : 0;
+  facts.name = say(item.name, wording);
+  const yearsOld = facts.year ? Math.max(1, THIS_YEAR - Number(facts.year)) : 0;
   if (facts.milesAYear) {
     Object.assign(facts, mileageFacts(yearsOld * Number(facts.milesAYear)));
   }
@@ -135,15 +98,15 @@ export const writeAd = (writer: Writer, categoryCode: string): WrittenAd => {
     regionId: region.id,
     categoryCode,
     place,
-    title: asHeadline(fill(dice.deal(copy.titles), facts, writer)),
-    body: writeBody(dice.deal(copy.outlines), item, facts, writer),
+    title: upperFirst(say(dice.deal(copy.titles), wording)),
+    body: writeBody(dice.deal(copy.outlines), item, wording),
     price:
       item.price === undefined
         ? null
         : localAmount(Math.ceil((item.price * worth) / 5) * 5, region.currency),
     attributes: fieldValues(category?.fields ?? [], facts),
     imageUrls: item.picture
-      ? pictureUrls(writer, item.picture.split(' '), facts.color)
+      ? picturePaths(dice, item.picture.split(' '), facts.color)
       : [],
   };
 };

@@ -154,7 +154,7 @@ categories:
 pools:
   bike size:
     - Frame size is <frameSize>.
-    - Size <frameSize>, (come and try it|check the maker's chart).
+    - Size <frameSize>(, come and try it|).
     - It's the <frameSize> frame in <color>.
   bike work:
     - New (chain|chain and cassette|brake pads) (last month|this season).
