@@ -45,7 +45,7 @@ export interface SkeletonProps {
   animated: boolean;
 }
 
-/** A finger's position in window coordinates, with its time in milliseconds. */
+/** A finger's position from the scroll view's top left corner, with its time in milliseconds. */
 export interface TouchSample {
   x: number;
   y: number;
