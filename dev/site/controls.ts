@@ -65,6 +65,7 @@ interface Parts {
 }
 
 const PLAIN_PRICE = 1000;
+const PLAIN_BODY = 'Write for the details.';
 
 const given = <T extends object>(partial: T): Partial<T> =>
   omitBy(partial, isUndefined);
@@ -165,6 +166,7 @@ export const createControls = ({
         state,
         posting: postingSchema.parse({
           ...ad,
+          body: ad.body || PLAIN_BODY,
           locationText: ad.place.name,
           ...given(partial),
         }),

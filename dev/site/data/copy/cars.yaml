@@ -83,13 +83,6 @@ categories:
         says:
           - Room for the dog and the groceries.
           - Roof rails and all-weather mats.
-      - name: Fit( Sport|)
-        price: 19000
-        picture: car
-        facts: { make: Honda, model: Fit, year: 2009..2020 }
-        says:
-          - Parks anywhere and swallows a bicycle whole.
-          - The ideal city car.
       - name: F-150 (XL|XLT|Lariat 4WD)
         price: 45000
         picture: pickup
@@ -298,7 +291,6 @@ pools:
     - We're going down to one (car|vehicle).
     - Need something (bigger|smaller) now.
     - Tired of (moving it for street cleaning|paying for parking).
-    - Leaving the country in 2..7 weeks.
   car terms:
     - (Welcome|Happy for you) to have your mechanic check it.
     - Can meet at (your bank|my credit union) to do the paperwork.
