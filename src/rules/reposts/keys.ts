@@ -1,22 +1,35 @@
-/** Three numbers that an ad's twins are likely to share with it. */
+/** A few numbers that an ad's twins are likely to share with it. */
 
 /* eslint-disable no-bitwise -- Hashing. */
 
 import { oncePerListing, PATTER } from './wording';
 
-export type Keys = [title: number, opening: number, ending: number];
+/** An ordinary edit spares at least one of the first three. */
+export interface Keys {
+  title: number;
+  /** The first and the last words of the body. */
+  opening: number;
+  ending: number;
+  /** A bit for each word of the title. */
+  titleBits: number;
+}
 
-const SAMPLE_LENGTH = 56;
+const SAMPLE_LENGTH = 44;
 const SAMPLE_WORDS = 5;
+const BITS = 29;
 /** Keeps a hash, even times 31, among the integers that an engine need not allocate. */
 const SMALL = 0x1ffffff;
 
-const isPriceMark = (character: string): boolean =>
-  character !== '' && '$€£,.'.includes(character);
+const PRICE_MARKS = '$€£,.';
+
+const isInPrice = (text: string, start: number, end: number): boolean =>
+  text.charCodeAt(start) <= 0x39 &&
+  (PRICE_MARKS.includes(text.charAt(start - 1)) ||
+    PRICE_MARKS.includes(text.charAt(end)));
 
 /** Hashes each word but prices. It runs on every ad and mark, so it makes no strings. */
 const hashWords = (typed: string): number[] => {
-  const text = `${typed} `.toLowerCase();
+  const text = ` ${typed} `.toLowerCase();
   const hashes = [];
   let hash = 0;
   let start = 0;
@@ -31,10 +44,7 @@ const hashWords = (typed: string): number[] => {
     if (isInWord) {
       hash = (hash * 31 + code) & SMALL;
     } else {
-      const isPrice =
-        text.charCodeAt(start) <= 0x39 &&
-        (isPriceMark(text.charAt(start - 1)) || isPriceMark(text.charAt(at)));
-      if (at > start && !isPrice) {
+      if (at > start && !isInPrice(text, start, at)) {
         hashes.push(hash);
       }
       hash = 0;
@@ -48,16 +58,28 @@ const PATTER_HASHES = new Set(hashWords(PATTER));
 
 const mix = (key: number, hash: number): number =>
   (Math.imul(key, 0x01000193) + hash) & SMALL;
-const mixUnlessPatter = (key: number, hash: number): number =>
-  PATTER_HASHES.has(hash) ? key : mix(key, hash);
+const addBit = (bits: number, hash: number): number =>
+  bits | (1 << hash % BITS);
 
-/** The title, and how the body opens and ends. An ordinary edit spares at least one. */
-export const keysOf = oncePerListing(
-  ({ title, body }): Keys => [
-    hashWords(title).reduce(mixUnlessPatter, 1),
-    hashWords(body.slice(0, SAMPLE_LENGTH))
+export const keysOf = oncePerListing(({ title, body, price }): Keys => {
+  const priceHash = title.includes(`${price}`) && hashWords(`${price}`)[0];
+  const words = hashWords(title).filter(
+    hash => hash !== priceHash && !PATTER_HASHES.has(hash),
+  );
+  return {
+    title: words.reduce(mix, 1),
+    opening: hashWords(body.slice(0, SAMPLE_LENGTH))
       .slice(0, SAMPLE_WORDS)
       .reduce(mix, 2),
-    hashWords(body.slice(-SAMPLE_LENGTH)).slice(-SAMPLE_WORDS).reduce(mix, 3),
-  ],
-);
+    ending: hashWords(body.slice(-SAMPLE_LENGTH))
+      .slice(-SAMPLE_WORDS)
+      .reduce(mix, 3),
+    titleBits: words.reduce(addBit, 0),
+  };
+});
+
+/** False where each title has a word that the other lacks. */
+export const titlesMayAgree = (a: Keys, b: Keys): boolean => {
+  const shared = a.titleBits & b.titleBits;
+  return shared === a.titleBits || shared === b.titleBits;
+};

@@ -1,6 +1,6 @@
 /** Whether two ads offer the very same thing. In doubt they do not. */
 
-import { difference, isEqual } from 'es-toolkit';
+import { countBy, difference, isEqual } from 'es-toolkit';
 import type { Listing } from '../../../contract';
 import { fold } from '../text';
 import { among } from '../vocabulary';
@@ -28,9 +28,6 @@ const isTrait = among(
 );
 const hasDigit = (word: string): boolean => /\d/.test(word);
 
-const namesModel = (word: string): boolean =>
-  word.length < 3 || hasDigit(word) || isVariant(word);
-
 const plainValue = (value: string): string => fold(value).replace(/[\s,]/g, '');
 
 const attributesClash = (a: Listing, b: Listing): boolean =>
@@ -47,13 +44,31 @@ const attributesClash = (a: Listing, b: Listing): boolean =>
     );
   });
 
-/** One says "90k miles" or "silver" where the other says "120k miles" or "black". */
-const factsClash = (a: string[], b: string[]): boolean => {
-  const [onlyA, onlyB] = [difference(a, b), difference(b, a)];
-  return [hasDigit, isTrait].some(
-    isFact => onlyA.some(isFact) && onlyB.some(isFact),
+/** Whether `a` has a word that `b` lacks or has less often. */
+const hasMore = (a: string[], b: string[]): boolean => {
+  const spare = countBy(b, String);
+  return Object.entries(countBy(a, String)).some(
+    ([word, count]) => count > (spare[word] ?? 0),
   );
 };
+
+/** One says "90k miles" or "silver" where the other says "120k miles" or "black". */
+const factsClash = (a: string[], b: string[]): boolean =>
+  [hasDigit, isTrait].some(isFact => {
+    const [ofA, ofB] = [a.filter(isFact), b.filter(isFact)];
+    return hasMore(ofA, ofB) && hasMore(ofB, ofA);
+  });
+
+/** One title holds all the other's words, and no further number or model. */
+const titlesAgree = ({ shorter, longer }: Pair): boolean =>
+  !difference(shorter, longer).length &&
+  !difference(longer, shorter).some(
+    word => word.length < 3 || isVariant(word),
+  ) &&
+  isEqual(shorter.filter(hasDigit), longer.filter(hasDigit));
+
+export const postersDiffer = (a: Listing, b: Listing): boolean =>
+  !!a.posterKey && !!b.posterKey && a.posterKey !== b.posterKey;
 
 /** Counts the words of `a` that stand beside the same neighbour somewhere in `b`. */
 const countShared = (a: string[], b: string[]): number => {
@@ -113,20 +128,21 @@ export const isSameItem = (a: Listing, b: Listing): boolean => {
     return false;
   }
   const title = withoutPrices(titleWords, a, b);
-  if (
-    difference(title.shorter, title.longer).length ||
-    difference(title.longer, title.shorter).some(namesModel)
-  ) {
+  if (!titlesAgree(title)) {
     return false;
   }
   const body = withoutPrices(bodyWords, a, b);
-  const knowsPosters = !!a.posterKey && !!b.posterKey;
-  if (knowsPosters && a.posterKey !== b.posterKey) {
+  if (postersDiffer(a, b)) {
     // Only a word-for-word copy shows one seller behind two accounts.
     return (
       body.shorter.length >= 2 * TELLING_WORDS &&
       [title, body].every(({ shorter, longer }) => isEqual(shorter, longer))
     );
   }
-  return isRetold(title, body, sharesPhoto || knowsPosters);
+  const sharesPoster = !!a.posterKey && a.posterKey === b.posterKey;
+  return isRetold(
+    title,
+    body,
+    sharesPhoto || (sharesPoster && body.shorter.length > 0),
+  );
 };

@@ -1,8 +1,9 @@
 /** Finds an ad's twins among thousands, comparing it in full with only a few. */
 
+import { uniq } from 'es-toolkit';
 import type { Listing } from '../../../contract';
-import { type Keys, keysOf } from './keys';
-import { isSameItem } from './sameItem';
+import { type Keys, keysOf, titlesMayAgree } from './keys';
+import { isSameItem, postersDiffer } from './sameItem';
 
 export interface TwinIndex<T> {
   /** Replaces what was added under the same listing id. */
@@ -22,6 +23,26 @@ interface Entry<T> {
 /** A key that more ads share is a common title or boilerplate, and no lead by itself. */
 const CROWD = 4;
 
+const filedUnder = ({ title, opening, ending }: Keys): number[] => [
+  title,
+  opening,
+  ending,
+];
+
+/** Rules out, by keys alone, most of what `isSameItem` would. */
+const isLead = (
+  listing: Listing,
+  keys: Keys,
+  other: Entry<unknown>,
+  isInCrowd: boolean,
+): boolean => {
+  const sharesBody =
+    keys.opening === other.keys.opening || keys.ending === other.keys.ending;
+  return isInCrowd || postersDiffer(listing, other.listing)
+    ? sharesBody && keys.title === other.keys.title
+    : titlesMayAgree(keys, other.keys);
+};
+
 export const createTwinIndex = <T>(): TwinIndex<T> => {
   const byId = new Map<string, Entry<T>>();
   const byKey = new Map<number, Entry<T>[]>();
@@ -29,8 +50,11 @@ export const createTwinIndex = <T>(): TwinIndex<T> => {
 
   const remove = (listingId: string): void => {
     const entry = byId.get(listingId);
+    if (!entry) {
+      return;
+    }
     byId.delete(listingId);
-    entry?.keys.forEach(key => {
+    filedUnder(entry.keys).forEach(key => {
       const rest = byKey.get(key)?.filter(other => other !== entry);
       if (rest?.length) {
         byKey.set(key, rest);
@@ -45,7 +69,7 @@ export const createTwinIndex = <T>(): TwinIndex<T> => {
     added += 1;
     const entry = { listing, value, keys: keysOf(listing), order: added };
     byId.set(listing.id, entry);
-    entry.keys.forEach(key => {
+    filedUnder(entry.keys).forEach(key => {
       const sharers = byKey.get(key);
       if (sharers) {
         sharers.push(entry);
@@ -55,32 +79,30 @@ export const createTwinIndex = <T>(): TwinIndex<T> => {
     });
   };
 
-  const fewWith = (key: number): Entry<T>[] => {
-    const sharers = byKey.get(key);
-    return sharers && sharers.length <= CROWD ? sharers : [];
+  const twinsOf = (listing: Listing): T[] => {
+    const keys = keysOf(listing);
+    const leads: Entry<T>[] = [];
+    filedUnder(keys).forEach(key => {
+      const sharers = byKey.get(key);
+      const isCrowd = !!sharers && sharers.length > CROWD;
+      if (!isCrowd || key === keys.title) {
+        sharers?.forEach(other => {
+          if (
+            isLead(listing, keys, other, isCrowd) &&
+            other.listing.id !== listing.id
+          ) {
+            leads.push(other);
+          }
+        });
+      }
+    });
+    return leads.length
+      ? uniq(leads)
+          .filter(lead => isSameItem(listing, lead.listing))
+          .sort((a, b) => a.order - b.order)
+          .map(({ value }) => value)
+      : [];
   };
-
-  const leadsOn = ([title, opening, ending]: Keys): Entry<T>[] => {
-    const namesakes = byKey.get(title) ?? [];
-    const byTitle =
-      namesakes.length <= CROWD
-        ? namesakes
-        : namesakes.filter(
-            ({ keys }) => keys[1] === opening || keys[2] === ending,
-          );
-    return byTitle.concat(fewWith(opening), fewWith(ending));
-  };
-
-  const twinsOf = (listing: Listing): T[] =>
-    leadsOn(keysOf(listing))
-      .sort((a, b) => a.order - b.order)
-      .filter(
-        (lead, at, leads) =>
-          lead !== leads[at - 1] &&
-          lead.listing.id !== listing.id &&
-          isSameItem(listing, lead.listing),
-      )
-      .map(({ value }) => value);
 
   return { add, remove, twinsOf };
 };

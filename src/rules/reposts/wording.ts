@@ -1,6 +1,5 @@
 /** An ad's words, less those that change from one posting of an item to the next. */
 
-import { uniq } from 'es-toolkit';
 import type { Listing } from '../../../contract';
 import { among, LETTER } from '../vocabulary';
 import { fold } from '../text';
@@ -35,7 +34,7 @@ export const oncePerListing = <T>(
 };
 
 export const titleWords = oncePerListing(({ title }) =>
-  uniq(wordsIn(title)).filter(word => !isPatter(word)),
+  wordsIn(title).filter(word => !isPatter(word)),
 );
 
 export const bodyWords = oncePerListing(({ body }) => wordsIn(body));

@@ -10,13 +10,14 @@ const DOMAIN = `\\b\\.(?:com|net|org|edu|gov|info|io|ca|ly|COM|NET|ORG|EDU|GOV)\
 export const LINK = `${WEB_ADDRESS}|\\b[A-Za-z\\d][\\w.+%-]{0,63}(?:${MAILBOX}|${DOMAIN})`;
 
 const INITIALS = '[A-Z](?:\\.[A-Z]\\b)+|[A-Z]{1,2}&[A-Z]{1,2}\\b';
+const SPELLED_PHONE = '8(?:00|88|77|66|55|44|33)-[A-Z\\d-]{7,9}\\b';
 const DOLLAR = '(?:AU?|CA?|EC|HK|MX|N[TZ]|R|US)\\$(?=\\d)';
 const WORD = new RegExp(
-  `(${LINK}|${INITIALS}|${DOLLAR}|[${LETTER}\\d]+(?:['’][${LETTER}]+)*)`,
+  `(${LINK}|${SPELLED_PHONE}|${INITIALS}|${DOLLAR}|[${LETTER}\\d]+(?:['’][${LETTER}]+)*)`,
 );
 
 export interface Pieces {
-  /** A link, an e-mail address, a set of initials and "CA$" each count as one word. */
+  /** A link, an e-mail address, "800-CAR-WASH", "U.S" and "CA$" each count as one word. */
   words: string[];
   /** `gaps[i]` comes before `words[i]`, and one more ends the line. */
   gaps: string[];

@@ -6,20 +6,31 @@ import { LETTER } from '../vocabulary';
 import { LINK } from './pieces';
 import { isYear } from './wordKinds';
 
+const SIGNS = '$€£¥₹';
+const HAS_SIGN = new RegExp(`[${SIGNS}]`);
+
 // Anything that could be read two ways, such as "1.200", "45,50" or "4 500", is no amount.
 const AMOUNT = '(?:[1-9]\\d{0,2}(?:,\\d{3}){1,2}|[1-9]\\d{0,6})(?:\\.\\d\\d)?';
-const AMOUNT_START = `(?<![${LETTER}\\d$€£#]|\\d[.,:/-]|\\B\\.|\\b\\d{1,3} (?=\\d{3}\\b))`;
+const AMOUNT_START = `(?<![${LETTER}\\d${SIGNS}#]|\\d[.,:/-]|\\B\\.|\\b\\d{1,3} (?=\\d{3}\\b))`;
 const AMOUNT_END = '(?![.,]?\\d| \\d{3}\\b| ?[kKmM]\\b)';
 const RANGE_END = '-([1-9]\\d{3,6})(?![.,-]?\\d)';
-const SIGN_FIRST = `(?<!\\d)([$€£]) ?(${AMOUNT})${AMOUNT_END}(?:\\1(?![.,]?\\d))?(?:${RANGE_END})?`;
-const SIGN_LAST = `(?=\\d)${AMOUNT_START}(${AMOUNT})( ?)([$€£])(?![.,]?\\d| \\d\\d|[$€£])`;
+const SIGN_FIRST = `(?<!\\d)([${SIGNS}]) ?(${AMOUNT})${AMOUNT_END}(?:\\1(?![.,]?\\d))?(?:${RANGE_END})?`;
+const SIGN_LAST = `(?=\\d)${AMOUNT_START}(${AMOUNT})( ?)([${SIGNS}])(?![.,]?\\d| \\d\\d|[${SIGNS}])`;
 // A link is matched only to be stepped over.
 const PRICE = new RegExp(`${LINK}|${SIGN_FIRST}|${SIGN_LAST}`, 'g');
 
-const GLUED_TERMS = /([$€£][\d,.]{1,9}|\d[$€£])(obo|firm|each|cash)\b/gi;
+const GLUED_TERMS = new RegExp(
+  `([${SIGNS}][\\d,.]{1,9}|\\d[${SIGNS}])(obo|firm|each|cash)\\b`,
+  'gi',
+);
 const NAMED_DOLLAR = /\b(?:usd|cad|cdn|aud|mxn)\b|[\d$] ?us\b|\bus ?\$/i;
 
-const CURRENCY_OF_SIGN: Record<string, string> = { '€': 'EUR', '£': 'GBP' };
+const CURRENCY_OF_SIGN: Record<string, string> = {
+  '€': 'EUR',
+  '£': 'GBP',
+  '¥': 'JPY',
+  '₹': 'INR',
+};
 
 const signsOf = memoize((currency: string) => formatPrice(0, currency));
 const valueOf = (amount: string): number => Number(amount.replaceAll(',', ''));
@@ -30,7 +41,7 @@ const isLetter = (character: string): boolean =>
   character.toLowerCase() !== character.toUpperCase();
 
 export const tidyPrices = (typed: string, currency: string): string => {
-  if (!/[$€£]/.test(typed)) {
+  if (!HAS_SIGN.test(typed)) {
     return typed;
   }
   const line = typed.replace(GLUED_TERMS, '$1 $2');

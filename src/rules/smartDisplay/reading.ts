@@ -27,6 +27,7 @@ interface Line {
 
 const LONGEST_PHRASE = 3;
 
+const isMakersInitials = among('amd asus bmw gmc hp htc lg vw');
 const isStreet = among('ave avenue blvd st');
 const isLinkingWord = among(
   'a an and at by for from in near of off on or quiet the to with',
@@ -86,7 +87,9 @@ const isName = (word?: Word): boolean => {
   const isRead = !word || word.isCapitals || word.isInPhrase;
   const kind = (isRead ? word : spell(word.typed.toUpperCase(), lookUpWord))
     ?.kind;
-  return kind === 'name' || kind === 'guess';
+  return (
+    kind === 'name' || kind === 'guess' || isMakersInitials(word?.lower ?? '')
+  );
 };
 
 /** A name reaches past one number or code: "iPhone 7 Plus". */

@@ -31,7 +31,7 @@ const isAbout = (gap: string, { previous, next }: Place): boolean =>
   /^["'.,:]? ?\(?~\$?$/.test(gap) &&
   (gap[0] !== '~' || !previous || startsWithDigit(previous));
 
-/** "🚫 pets", "🐶 OK", "5★" and "SF → LA". */
+/** "🚫 pets", "🐶 OK", "5★", "I ❤ NY" and "SF → LA". */
 const isPictureWord = (gap: string, { previous, next }: Place): boolean =>
   /(?<!🚫|❌)(?:🚫|❌)(?!🚫|❌)|🚭|🔟|🆓/.test(gap) ||
   ((isWelcome(next.toLowerCase()) || previous.toLowerCase() === 'no') &&
@@ -39,6 +39,7 @@ const isPictureWord = (gap: string, { previous, next }: Place): boolean =>
   (previous.length === 1 &&
     startsWithDigit(previous) &&
     /^[★⭐] ?$/.test(gap)) ||
+  (/^(?:i|we)$/i.test(previous) && /^ ?[❤♥] ?$/.test(gap)) ||
   (!!previous && !!next && gap.trim() === '→');
 
 export const saysSomething = (

@@ -73,13 +73,16 @@ const inflected = (
   key: string,
   lookUp: LookUp,
 ): Spelling | undefined => {
+  const singular = key.endsWith('s') && lookUp(key.slice(0, -1));
+  if (
+    singular &&
+    (singular.length >= SHORTEST_STEM || word.startsWith(singular))
+  ) {
+    return withEnding(listed(word.slice(0, -1), singular), 's');
+  }
   const ending = INFLECTION.exec(key)?.[0];
   if (!ending || key.length - ending.length < SHORTEST_STEM) {
     return undefined;
-  }
-  const singular = key.endsWith('s') && lookUp(key.slice(0, -1));
-  if (singular) {
-    return withEnding(listed(word.slice(0, -1), singular), 's');
   }
   const stem = key.slice(0, -ending.length);
   const stems = ending[0] === 'i' ? [`${stem}y`] : [stem, `${stem}e`];
@@ -97,11 +100,12 @@ const guessed = (word: string, key: string): Spelling => {
   if (COMMON_ENDING.test(key)) {
     return common(word);
   }
-  return soundsLikeName(key)
+  const hasAccent = word.length >= SHORTEST_STEM && key !== word.toLowerCase();
+  return hasAccent || soundsLikeName(key)
     ? {
         text: asName(word),
         kind: 'guess',
-        isProof: word.length > LONGEST_ACRONYM,
+        isProof: hasAccent || word.length > LONGEST_ACRONYM,
       }
     : coded(word);
 };

@@ -44,6 +44,7 @@ const isSchoolWord = among(
 const isSizeWord = among(
   'cm d deep ft h high in inch inches l long tall w wide',
 );
+const comesBeforeUps = among('clean hook pick pop pull push set start tune');
 const isDoorCount = among('2 3 4 5');
 const isLensWord = among('ii lens stm usm');
 const isTruckSize = among('1500 2500 3500 pickup promaster truck van');
@@ -126,6 +127,8 @@ const RULES = new Map<string, Rule>(
     stem: ({ next }) => wordIf(!isSchoolWord(next)),
     sun: around => nameIf(isDay(around), 'common'),
     un: prefix,
+    ups: ({ previous, gapBefore }) =>
+      wordIf(gapBefore === '-' || comesBeforeUps(previous)),
     us: ({ previous, next }) => wordIf(takesUs(previous) && !isAmerican(next)),
     w: ({ gapAfter, next }) =>
       wordIf(
