@@ -1,31 +1,67 @@
-/** Keeps the ad at the top of the page there when the columns are set again at another width. */
+/** Keeps the reader at the same ad when the columns are set again or ads drop out of them. */
 
 import type { FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useMemo, useRef } from 'react';
+import { type RefObject, useEffect, useMemo, useRef } from 'react';
+import type { Listing } from '../../contract';
 
-/** The list's own jump to its place reports scrolling for about this long. */
-const SETTLING_MS = 500;
+/** The list's own jump to its place reports scrolling for about this long after it loads. */
+const SETTLING_MS = 300;
 
 interface KeptPlace {
   initialScrollIndex: number | undefined;
+  onLoad(): void;
   onScroll(): void;
 }
 
+interface Place {
+  listings: readonly Listing[];
+  index: number;
+}
+
+/** Where the ad at a place is now or, if it is gone, the next one that is left. */
+const findAgain = (place: Place, listings: readonly Listing[]): number => {
+  const indexes = new Map(listings.map(({ id }, index) => [id, index]));
+  const left = place.listings
+    .slice(place.index)
+    .find(({ id }) => indexes.has(id));
+  return left ? indexes.get(left.id)! : listings.length - 1;
+};
+
 /** The list takes `setting` as its key, so it mounts afresh at the kept ad whenever that changes. */
-export const useKeptPlace = <T>(
-  list: RefObject<FlashListRef<T> | null>,
+export const useKeptPlace = (
+  list: RefObject<FlashListRef<Listing> | null>,
+  listings: readonly Listing[],
   setting: string,
 ): KeptPlace => {
-  const topAd = useRef(0);
+  const place = useRef<Place>({ listings, index: 0 });
+
+  useEffect(() => {
+    const before = place.current;
+    const topId = before.listings[before.index]?.id;
+    const unmoved = before.index === 0 || listings[before.index]?.id === topId;
+    const index = unmoved ? before.index : findAgain(before, listings);
+    place.current = { listings, index };
+    // The list follows its top ad by itself, but not when that ad is among those dropped.
+    if (index !== before.index && listings[index]?.id !== topId) {
+      list.current?.scrollToIndex({ index, animated: false });
+    }
+  }, [list, listings]);
 
   return useMemo(() => {
-    const settledAt = Date.now() + SETTLING_MS;
+    const initialScrollIndex = place.current.index || undefined;
+    let settledAt = initialScrollIndex ? Infinity : 0;
     return {
       setting,
-      initialScrollIndex: topAd.current || undefined,
+      initialScrollIndex,
+      onLoad: () => {
+        settledAt = Math.min(settledAt, Date.now() + SETTLING_MS);
+      },
       onScroll: () => {
         if (list.current && Date.now() > settledAt) {
-          topAd.current = Math.max(0, list.current.getFirstVisibleIndex());
+          place.current.index = Math.max(
+            0,
+            list.current.getFirstVisibleIndex(),
+          );
         }
       },
     };

@@ -2,6 +2,8 @@
 
 import { useMemo } from 'react';
 import type { Listing, MarkKind } from '../../contract';
+import { MARK_WORDS } from '../rules/markWords';
+import { printAd } from '../rules/printedAd';
 import type { LiveMark } from '../stores/library';
 import { useServices } from './useServices';
 
@@ -11,16 +13,12 @@ export interface Marking {
   unmark(listing: Listing): void;
   /** For buttons and menus: makes the mark, or rubs it out if the ad has it. */
   toggle(listing: Listing, kind: MarkKind): void;
+  /** For strokes: makes the mark, or asks before rubbing it out if the ad has it. */
+  draw(listing: Listing, kind: MarkKind): Promise<void>;
 }
 
-const MARKED = { favorite: 'Added to Favorites', crossed: 'Crossed off' };
-const UNMARKED = {
-  favorite: 'Removed from Favorites',
-  crossed: 'No longer crossed off',
-};
-
 export const useMarking = (): Marking => {
-  const { library, prompts, device } = useServices();
+  const { library, prompts, device, settings } = useServices();
 
   return useMemo(() => {
     const { marks } = library;
@@ -40,7 +38,7 @@ export const useMarking = (): Marking => {
       const before = markOn(listing);
       if (marks.set(listing, kind) === 'marked') {
         device.haptics.tick();
-        offerUndo(MARKED[kind], listing, before);
+        offerUndo(MARK_WORDS[kind].made, listing, before);
       } else if (await prompts.offerUpgrade('favorites')) {
         await mark(listing, kind);
       }
@@ -50,15 +48,41 @@ export const useMarking = (): Marking => {
       const before = markOn(listing);
       if (before) {
         marks.clear(listing.id);
-        offerUndo(UNMARKED[before.kind], listing, before);
+        offerUndo(MARK_WORDS[before.kind].rubbedOut, listing, before);
       }
     };
 
+    const askToUnmark = async (
+      listing: Listing,
+      kind: MarkKind,
+    ): Promise<void> => {
+      const { title } = printAd(listing, settings.get().smartDisplay);
+      const agreed = await prompts.ask({
+        title: MARK_WORDS[kind].question,
+        message: `“${title}” ${MARK_WORDS[kind].already}.`,
+        confirmLabel: 'Undo mark',
+        cancelLabel: 'Keep it',
+      });
+      if (agreed) {
+        unmark(listing);
+      }
+    };
+
+    const draw: Marking['draw'] = (listing, kind) => {
+      if (!settings.get().pencilHintSeen) {
+        settings.update({ pencilHintSeen: true });
+      }
+      return markOn(listing)?.kind === kind
+        ? askToUnmark(listing, kind)
+        : mark(listing, kind);
+    };
+
     return {
+      draw,
       mark,
       unmark,
       toggle: (listing, kind) =>
         markOn(listing)?.kind === kind ? unmark(listing) : mark(listing, kind),
     };
-  }, [device, library, prompts]);
+  }, [device, library, prompts, settings]);
 };

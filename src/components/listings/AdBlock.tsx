@@ -2,28 +2,40 @@
 
 import { compact } from 'es-toolkit';
 import React, { memo, type ReactElement, useMemo } from 'react';
-import type { Listing } from '../../../contract';
+import type { Listing, MarkKind } from '../../../contract';
 import { makeStyles } from '../../hooks/useEdition';
 import { useMark } from '../../hooks/useMarks';
+import { MARK_WORDS, markChoices } from '../../rules/markWords';
 import { printAd } from '../../rules/printedAd';
 import { formatAge, formatAgo } from '../../rules/times';
 import { Touchable } from '../common';
+import { PencilMark } from '../pencil/PencilMark';
 import { AdCopy } from './AdCopy';
 
 /** Half of the gap between two columns. */
 export const COLUMN_INSET = 10;
 
-const SPOKEN_MARK = { favorite: 'Favorite', crossed: 'Crossed off' };
+/** An ad does not flicker under a finger that is only starting to scroll or draw. */
+const PRESS_DELAY_MS = 80;
 
 interface AdBlockProps {
   listing: Listing;
   smart: boolean;
   now: number;
   onOpen(listing: Listing): void;
+  onHold(listing: Listing): void;
+  onToggle(listing: Listing, kind: MarkKind): void;
 }
 
 export const AdBlock = memo(
-  ({ listing, smart, now, onOpen }: AdBlockProps): ReactElement => {
+  ({
+    listing,
+    smart,
+    now,
+    onOpen,
+    onHold,
+    onToggle,
+  }: AdBlockProps): ReactElement => {
     const styles = useStyles();
     const kind = useMark(listing.id)?.kind;
     const ad = useMemo(() => printAd(listing, smart), [listing, smart]);
@@ -32,7 +44,7 @@ export const AdBlock = memo(
       ad.price,
       ad.place,
       formatAgo(listing.postedAt, now),
-      kind && SPOKEN_MARK[kind],
+      kind && MARK_WORDS[kind].state,
     ]);
 
     return (
@@ -40,6 +52,12 @@ export const AdBlock = memo(
         testID="ad"
         aria-label={spoken.join('. ')}
         onPress={() => onOpen(listing)}
+        onLongPress={() => onHold(listing)}
+        unstable_pressDelay={PRESS_DELAY_MS}
+        accessibilityActions={markChoices(kind)}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onToggle(listing, nativeEvent.actionName as MarkKind)
+        }
         style={styles.block}
       >
         <AdCopy
@@ -47,6 +65,7 @@ export const AdBlock = memo(
           age={formatAge(listing.postedAt, now)}
           struck={kind === 'crossed'}
         />
+        {kind && <PencilMark kind={kind} listingId={listing.id} />}
       </Touchable>
     );
   },

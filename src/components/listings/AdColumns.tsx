@@ -1,19 +1,28 @@
 /** Ads in ruled newspaper columns. Only those near the window are mounted. */
 
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import React, { type ReactElement, useCallback, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import React, { type ReactElement, useCallback, useRef, useState } from 'react';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import type { Listing } from '../../../contract';
 import { space } from '../../config/theme';
+import { usePencil } from '../../hooks/pencil/usePencil';
+import { usePencilHint } from '../../hooks/pencil/usePencilHint';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import { useKeptPlace } from '../../hooks/useKeptPlace';
+import { useMarking } from '../../hooks/useMarking';
 import { useNow } from '../../hooks/useNow';
 import { useOpenAd } from '../../hooks/useOpenAd';
 import type { Refresh } from '../../hooks/useRefresh';
 import { useSetting } from '../../hooks/useSettings';
 import { useWindowShape } from '../../hooks/useWindowShape';
+import { AdMenu } from '../pencil/AdMenu';
+import { Ink } from '../pencil/Ink';
+import { PencilHint } from '../pencil/PencilHint';
+import { PencilScrollView } from '../pencil/PencilScrollView';
 import { AdBlock, COLUMN_INSET } from './AdBlock';
 import { ColumnRules } from './ColumnRules';
+
+const MARGIN = space.md - COLUMN_INSET;
 
 const idOf = (listing: Listing): string => listing.id;
 
@@ -32,16 +41,32 @@ export const AdColumns = ({
   const list = useRef<FlashListRef<Listing>>(null);
   const columns = useColumnCount();
   const setting = `${columns} across ${useWindowShape().width}`;
-  const place = useKeptPlace(list, setting);
+  const place = useKeptPlace(list, listings, setting);
   const smart = useSetting('smartDisplay');
   const now = useNow();
   const openAd = useOpenAd(listings);
+  const { toggle } = useMarking();
+  const pencil = usePencil(list, MARGIN);
+  const hinted = usePencilHint();
+  const [held, setHeld] = useState<Listing | null>(null);
+
+  const renderScrollView = useCallback(
+    (props: ScrollViewProps) => <PencilScrollView {...props} pencil={pencil} />,
+    [pencil],
+  );
 
   const renderAd = useCallback(
     ({ item }: { item: Listing }) => (
-      <AdBlock listing={item} smart={smart} now={now} onOpen={openAd} />
+      <AdBlock
+        listing={item}
+        smart={smart}
+        now={now}
+        onOpen={openAd}
+        onHold={setHeld}
+        onToggle={toggle}
+      />
     ),
-    [now, openAd, smart],
+    [now, openAd, smart, toggle],
   );
 
   return (
@@ -55,17 +80,23 @@ export const AdColumns = ({
         numColumns={columns}
         data={listings}
         renderItem={renderAd}
+        renderScrollComponent={renderScrollView}
         keyExtractor={idOf}
         initialScrollIndex={place.initialScrollIndex}
+        onLoad={place.onLoad}
         onScroll={place.onScroll}
         onEndReached={onEndReached}
         onEndReachedThreshold={2}
+        ListHeaderComponent={hinted ? PencilHint : null}
+        ListHeaderComponentStyle={styles.hint}
         ListFooterComponent={footer}
         ListFooterComponentStyle={styles.rest}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.margins}
         {...refresh}
       />
+      <Ink pencil={pencil} />
+      <AdMenu listing={held} onClose={() => setHeld(null)} />
     </View>
   );
 };
@@ -73,5 +104,6 @@ export const AdColumns = ({
 const styles = StyleSheet.create({
   page: { flex: 1 },
   rest: { flexGrow: 1 },
-  margins: { flexGrow: 1, paddingHorizontal: space.md - COLUMN_INSET },
+  margins: { flexGrow: 1, paddingHorizontal: MARGIN },
+  hint: { paddingHorizontal: COLUMN_INSET },
 });
