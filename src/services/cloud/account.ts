@@ -2,6 +2,7 @@
 
 import { noop } from 'es-toolkit';
 import pLimit from 'p-limit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type {
   AccountRecovery,
   CloudLogin,
@@ -15,13 +16,14 @@ import type { Replica } from '../../stores/library';
 import type { CloudApi } from './api';
 import type { Authorized, Session } from './session';
 
-/** Those that resolve to a string give the new recovery code, which is kept nowhere. */
 export interface CloudAccount {
-  register(login: CloudLogin): Promise<string>;
+  /** A new recovery code, from its arrival until the reader has kept it. It is never stored. */
+  freshCode: StoreApi<{ recoveryCode: string | null }>;
+  register(login: CloudLogin): Promise<void>;
   signIn(login: CloudLogin): Promise<void>;
-  recover(recovery: AccountRecovery): Promise<string>;
+  recover(recovery: AccountRecovery): Promise<void>;
   changePassword(change: PasswordChange): Promise<void>;
-  replaceRecoveryCode(proof: PasswordProof): Promise<string>;
+  replaceRecoveryCode(proof: PasswordProof): Promise<void>;
   /** Works offline. Unsent changes wait on the device for this account's next sign-in. */
   signOut(): Promise<void>;
   /** Deletes the account's data from the server and from this device. */
@@ -45,6 +47,9 @@ export const createCloudAccount = ({
   disk,
   onSignIn,
 }: AccountNeeds): CloudAccount => {
+  const freshCode = createStore<{ recoveryCode: string | null }>(() => ({
+    recoveryCode: null,
+  }));
   const oneAtATime = pLimit(1);
 
   const changeOwner = (change: () => Promise<void>): Promise<void> =>
@@ -63,9 +68,9 @@ export const createCloudAccount = ({
     onSignIn();
   };
 
-  const enterWithCode = async (granted: SessionWithCode): Promise<string> => {
+  const enterWithCode = async (granted: SessionWithCode): Promise<void> => {
+    freshCode.setState({ recoveryCode: granted.recoveryCode });
     await enter(granted);
-    return granted.recoveryCode;
   };
 
   const leave = async (closeLibrary: () => Promise<void>): Promise<void> =>
@@ -75,14 +80,16 @@ export const createCloudAccount = ({
     });
 
   return {
+    freshCode,
     register: login => api.register(login).then(enterWithCode),
     signIn: login => api.login(login).then(enter),
     recover: recovery => api.recover(recovery).then(enterWithCode),
     changePassword: change =>
       asOwner(token => api.changePassword(token, change)),
     replaceRecoveryCode: async proof =>
-      (await asOwner(token => api.replaceRecoveryCode(token, proof)))
-        .recoveryCode,
+      freshCode.setState(
+        await asOwner(token => api.replaceRecoveryCode(token, proof)),
+      ),
     signOut: () => leave(replica.close),
     erase: async proof => {
       await asOwner(token => api.deleteAccount(token, proof));

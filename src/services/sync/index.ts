@@ -7,17 +7,19 @@ import type { Replica } from '../../stores/library';
 import type { CloudApi } from '../cloud/api';
 import { hasStatus } from '../cloud/refusal';
 import type { Session } from '../cloud/session';
-import { describeFailure } from '../http';
+import { RequestFailure, type FailureKind } from '../http';
 import { retryDelayMs } from './backoff';
 import { exchange, type RefusedChange } from './exchange';
 
 /** Lets the ring be drawn first, and gathers a run of marks into one request. */
 const CHANGE_DELAY_MS = 500;
 
+export type SyncFailure = FailureKind | 'storage';
+
 export interface SyncActivity {
   syncing: boolean;
   /** Why the last round did not finish. */
-  failure: string | null;
+  failure: SyncFailure | null;
   refused: RefusedChange[];
 }
 
@@ -87,7 +89,8 @@ export const createSync = ({
       report({ failure: null, refused });
     } catch (error) {
       const canRetry = !signal.aborted && !hasStatus(error, 401);
-      report({ failure: canRetry ? describeFailure(error) : null });
+      const kind = error instanceof RequestFailure ? error.kind : 'storage';
+      report({ failure: canRetry ? kind : null });
       if (canRetry) {
         failures += 1;
         cancelTimer();
