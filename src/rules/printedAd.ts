@@ -29,7 +29,7 @@ const shorten = (text: string): string => {
   }
   const opening = text.slice(0, TEASER_LENGTH + 1);
   const sentences = /^.{24,}[\p{L}\d)]{3}[.!?](?= )/u.exec(opening)?.[0];
-  return sentences ?? `${opening.replace(/[\s,;:.-]+\S*$|.$/u, '')}…`;
+  return sentences ?? `${opening.replace(/[,;:.-]* \S*$|.$/u, '')}…`;
 };
 
 export const printAd = (listing: Listing, smart: boolean): PrintedAd => {

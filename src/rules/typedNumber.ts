@@ -5,8 +5,9 @@ import { z } from 'zod';
 const MAX_TYPED_LENGTH = 32;
 const MAX_VALUE = 1e12;
 
-const CURRENCY =
-  /^(?:[a-z]{0,2}\p{Sc}|[a-z]{3})|(?:\p{Sc}|usd|eur|gbp|cad|dollars?)$/gu;
+const MONEY =
+  '(?:us|ca|au?|r|mx)?\\p{Sc}|usd|eur|gbp|cad|aud|brl|mxn|jpy|dollars?';
+const CURRENCY = new RegExp(`^(?:${MONEY})|(?:${MONEY})$`, 'gu');
 const UNIT = /(?:cc|km|mi|miles|sqft|ft2|cm)$/;
 const PLAIN = /^(?:\d+|[1-9]\d{0,2}(?:,\d{3})+)?(?:\.\d{0,2})?$/;
 /** Points between thousands or a comma before cents, where no other reading fits. */

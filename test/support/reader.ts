@@ -3,7 +3,7 @@
 import type { Browser } from '@playwright/test';
 import { fingerOn } from './finger';
 
-export const SCREENS = {
+export const VIEWPORTS = {
   smallPhone: { width: 320, height: 568 },
   phone: { width: 390, height: 844 },
   phoneOnItsSide: { width: 844, height: 390 },
@@ -25,7 +25,7 @@ export const openReader = async (
   browser: Browser,
   appUrl: string,
   {
-    viewport = SCREENS.phone,
+    viewport = VIEWPORTS.phone,
     location = SAN_FRANCISCO,
     timezoneId,
     textScale = 1,
