@@ -4,7 +4,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { Listing } from '../../contract';
 import { describeFailure } from '../services/http';
-import { lookUpAd } from '../services/lookUpAd';
 import { useLastPresent } from './useLastPresent';
 import { useMark } from './useMarks';
 import { useServices } from './useServices';
@@ -31,7 +30,7 @@ export const useAd = (
   const snapshot = useMark(listingId)?.snapshot;
   const { data, error, refetch } = useQuery({
     queryKey: ['ad', listingId],
-    queryFn: () => lookUpAd(services, listingId),
+    queryFn: () => services.watch.lookUp(listingId),
     refetchOnMount: recheck,
   });
 
@@ -41,7 +40,9 @@ export const useAd = (
   const fromSite = data !== undefined && !data?.saved;
   return {
     listing,
-    removed: fromSite ? data === null : snapshot?.removed ?? false,
+    removed: fromSite
+      ? data === null || data.value.removed
+      : snapshot?.removed ?? false,
     savedCopy: Boolean(data?.saved || (error && listing)),
     failure: error && !listing ? describeFailure(error) : null,
     retry: refetch,

@@ -10,12 +10,14 @@ import { createHunting, type Hunting } from './hunting';
 import { createSelling, type Selling } from './posting';
 import { primeFrontPage } from './queries';
 import { createReplies, type Replies } from './replies';
+import { createWatch, type Watch } from './watch';
 
 /** The Front Page needs only the settings, so it does not wait for thousands of marks. */
 export type LoadStage = 'nothing' | 'settings' | 'everything' | 'failed';
 
 export interface Services extends Core {
   hunting: Hunting;
+  watch: Watch;
   alerts: Alerts;
   selling: Selling;
   replies: Replies;
@@ -35,9 +37,11 @@ export const createServices = (
   const core = createCore(device, environment);
   const { catalog, cloud, disk, settings } = core;
   const hunting = createHunting(core);
+  const watch = createWatch(core);
   const parts = {
     hunting,
-    alerts: createAlerts(core, hunting),
+    watch,
+    alerts: createAlerts(core, hunting, watch),
     selling: createSelling(core),
     replies: createReplies(core),
   };

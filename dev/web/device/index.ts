@@ -3,6 +3,7 @@
 import type { Device } from '../../../src/platform';
 import { localGeocoder } from '../../standIns/localGeocoder';
 import { createLocalPurchases } from '../../standIns/localPurchases';
+import { createRecordingCrashReporter } from '../../standIns/recordingCrashReporter';
 import { browserHaptics, browserOtherApps, browserPasteboard } from './handoff';
 import { browserMapTiles } from './mapTiles';
 import { createBrowserNotifier } from './notifier';
@@ -28,4 +29,5 @@ export const createBrowserDevice = (): Device => ({
     showSystemDialog,
   ),
   geocoder: localGeocoder,
+  crashReporter: createRecordingCrashReporter(),
 });
