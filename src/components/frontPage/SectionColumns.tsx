@@ -9,7 +9,7 @@ import { makeStyles } from '../../hooks/useEdition';
 import { useWindowShape } from '../../hooks/useWindowShape';
 import { dealIntoColumns, sectionsOf } from '../../rules/categories';
 import { countOf, formatCount } from '../../rules/money';
-import { LeaderRow, SectionHead, Type } from '../common';
+import { LeaderRow, Section, Type } from '../common';
 
 const NARROWEST_COLUMN = 280;
 
@@ -55,11 +55,10 @@ export const SectionColumns = ({
             style={[styles.column, column > 0 && styles.ruled]}
           >
             {sections.map(section => (
-              <View key={section.head.code}>
-                <SectionHead title={section.head.name} />
+              <Section key={section.head.code} title={section.head.name}>
                 {section.categories.map(category => line(category))}
                 {line(section.head, `All ${section.head.name.toLowerCase()}`)}
-              </View>
+              </Section>
             ))}
           </View>
         ),

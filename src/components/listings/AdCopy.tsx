@@ -11,6 +11,8 @@ interface AdCopyProps {
   age: string;
   struck?: boolean;
   faded?: boolean;
+  /** Printed struck through, after the price. */
+  formerPrice?: string | null;
 }
 
 export const AdCopy = ({
@@ -18,6 +20,7 @@ export const AdCopy = ({
   age,
   struck = false,
   faded = struck,
+  formerPrice,
 }: AdCopyProps): ReactElement => {
   const tone = faded ? 'faded' : 'ink';
   return (
@@ -40,6 +43,11 @@ export const AdCopy = ({
             {ad.price}
           </Type>
         )}
+        {formerPrice ? (
+          <Type as="smallText" tone="pencil" style={styles.struck}>
+            {formerPrice}
+          </Type>
+        ) : null}
         <Type as="smallAside" tone="faded" style={styles.whereAndWhen}>
           {ad.place ? `${ad.place} · ${age}` : age}
         </Type>

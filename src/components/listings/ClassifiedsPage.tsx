@@ -56,6 +56,7 @@ export const ClassifiedsPage = ({
     ({ code }) => code === terms.categoryCode,
   );
   const printed = feed.printing > 0;
+  const refresh = { onRefresh, refreshing: printed && feed.refreshing };
 
   const reportPrinted = useEffectEvent(() => printed && onPrinted?.(feed));
   useEffect(() => {
@@ -74,8 +75,7 @@ export const ClassifiedsPage = ({
               cutShort={feed.troubles.length > 0}
             />
           }
-          refreshing={feed.refreshing}
-          onRefresh={onRefresh}
+          {...refresh}
           onEndReached={feed.loadMore}
         />
       );
@@ -104,7 +104,7 @@ export const ClassifiedsPage = ({
         }
         query={terms.query}
         onSearch={query => onChangeTerms({ ...terms, query })}
-        onRefresh={onRefresh}
+        refresh={refresh}
         chips={
           <SearchChips
             terms={terms}

@@ -1,20 +1,25 @@
 /** The title of a page of ads, which turns into its search box. */
 
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import React, { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
+import type { Refresh } from '../../hooks/useRefresh';
 import { useWindowShape } from '../../hooks/useWindowShape';
-import { Gutter, IconButton, PageHead, SearchField } from '../common';
+import {
+  Gutter,
+  IconButton,
+  PageHead,
+  RefreshButton,
+  SearchField,
+} from '../common';
 
 interface SearchHeadProps {
   title: string;
   query: string;
   chips: ReactNode;
   onSearch(query: string): void;
-  /** Undefined while offline. */
-  onRefresh: (() => void) | undefined;
+  refresh: Refresh;
 }
 
 export const SearchHead = ({
@@ -22,7 +27,7 @@ export const SearchHead = ({
   query,
   chips,
   onSearch,
-  onRefresh,
+  refresh,
 }: SearchHeadProps): ReactElement => {
   const [typed, setTyped] = useState<string | null>(null);
   const { short } = useWindowShape();
@@ -37,12 +42,7 @@ export const SearchHead = ({
       <View style={short && styles.oneRow}>
         <View style={short && styles.half}>
           <PageHead title={title}>
-            <IconButton
-              icon={RefreshCw}
-              label="Refresh"
-              disabled={!onRefresh}
-              onPress={() => onRefresh?.()}
-            />
+            <RefreshButton {...refresh} />
             <IconButton
               icon={Search}
               label="Search"
