@@ -3,7 +3,10 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which the preset leaves untransformed.
     '@babel/plugin-transform-export-namespace-from',
-    ['module:react-native-dotenv', { moduleName: '@env', quiet: true }],
+    [
+      'module:react-native-dotenv',
+      { moduleName: '@env', quiet: true, allowUndefined: false },
+    ],
     'react-native-worklets/plugin',
   ],
 };

@@ -79,14 +79,14 @@ test('the app launches into a scene, on paper, as the component that JavaScript 
   assert.equal(info.CFBundleDisplayName, displayName);
 });
 
-test("it has package.json's version, for phones and tablets both ways up", () => {
+test("it has app.json's version, for phones and tablets both ways up", () => {
   const targets = ofKind('XCBuildConfiguration')
     .map(({ buildSettings }) => buildSettings)
     .filter(settings => settings.INFOPLIST_FILE);
 
   assert.equal(targets.length, 2);
   for (const settings of targets) {
-    assert.equal(settings.MARKETING_VERSION, readJson('package.json').version);
+    assert.equal(settings.MARKETING_VERSION, readJson('app.json').version);
     assert.equal(settings.TARGETED_DEVICE_FAMILY, '1,2');
   }
   for (const device of ['', '~ipad']) {

@@ -1,0 +1,131 @@
+/** The JavaScript that goes into each app: bundled by Metro and compiled by Hermes, as a release build does. */
+
+import assert from 'node:assert/strict';
+import { statSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import { before, describe, test } from 'node:test';
+import { siteLogins } from '../../dev/testLogins';
+import { RELEASE_SETTINGS } from './releaseSettings';
+import { reactNative, readJson, readText, run, scratchFolder } from './tools';
+
+/** Libraries that a release must use, whatever the browser preview does without them. */
+const LIBRARIES = [
+  '@bam.tech/react-native-image-resizer',
+  '@bugsnag/react-native',
+  '@dr.pogodin/react-native-fs',
+  '@notifee/react-native',
+  '@react-native-async-storage/async-storage',
+  '@react-native-clipboard/clipboard',
+  '@react-native-community/geolocation',
+  '@react-native-community/netinfo',
+  '@react-navigation/native',
+  '@react-navigation/native-stack',
+  '@tanstack/react-query',
+  'date-fns',
+  'react-native-background-fetch',
+  'react-native-encrypted-storage',
+  'react-native-gesture-handler',
+  'react-native-get-random-values',
+  'react-native-haptic-feedback',
+  'react-native-image-picker',
+  'react-native-modal',
+  'react-native-reanimated',
+  'react-native-safe-area-context',
+  'react-native-share',
+  'react-native-skeleton-placeholder',
+  'react-native-svg',
+  'react-native-vision-camera',
+  'react-native-webview',
+  'zustand',
+];
+
+const HERMESC = `node_modules/hermes-compiler/hermesc/${
+  process.platform === 'darwin' ? 'osx' : 'linux64'
+}-bin/hermesc`;
+const noHermesc =
+  process.platform === 'linux' &&
+  process.arch !== 'x64' &&
+  'hermesc is not published for this processor';
+
+const output = scratchFolder();
+Object.assign(process.env, RELEASE_SETTINGS);
+
+const bundle = (entry: string, platform: string) => {
+  const file = join(output, `${platform}.js`);
+  reactNative(
+    'bundle',
+    `--entry-file=${entry}`,
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${file}`,
+    `--sourcemap-output=${file}.map`,
+    `--max-workers=${process.env.METRO_WORKERS ?? 2}`,
+  );
+  const sources = readJson(`${file}.map`).sources.map(source =>
+    relative('.', source),
+  );
+  return { file, sources };
+};
+
+for (const platform of ['ios', 'android']) {
+  describe(`the ${platform} release bundle`, () => {
+    let release;
+    before(() => {
+      release = bundle('index.js', platform);
+    });
+
+    test('compiles to Hermes bytecode', { skip: noHermesc }, () => {
+      const bytecode = `${release.file}.hbc`;
+      run(HERMESC, [
+        '-emit-binary',
+        '-O0',
+        '-w',
+        '-out',
+        bytecode,
+        release.file,
+      ]);
+      assert.ok(statSync(bytecode).size > 0);
+    });
+
+    test('holds no stand-in, test login or server code', () => {
+      const code = readText(release.file);
+      const logins = Object.values(siteLogins).flatMap(Object.values);
+
+      assert.deepEqual(
+        release.sources.filter(source =>
+          /^(dev|test|bench|scripts|server)\//.test(source),
+        ),
+        [],
+      );
+      assert.deepEqual(
+        logins.filter(text => code.includes(text)),
+        [],
+      );
+    });
+
+    test('holds the app and every library that it relies on', () => {
+      const isBundled = name =>
+        release.sources.some(source =>
+          source.startsWith(`node_modules/${name}/`),
+        );
+
+      assert.ok(release.sources.includes('App.tsx'));
+      assert.deepEqual(
+        LIBRARIES.filter(name => !isBundled(name)),
+        [],
+      );
+    });
+  });
+}
+
+test('the dev entry bundles the same app, with the local stand-ins', () => {
+  const { sources } = bundle('dev/native/index.ts', 'android');
+  for (const source of [
+    'App.tsx',
+    'src/platform/native/device.ts',
+    'dev/standIns/localPurchases.ts',
+  ]) {
+    assert.ok(sources.includes(source), source);
+  }
+});
