@@ -78,6 +78,8 @@ export const mendSpacing = (
     return spaced;
   }
   return spaced
+    .replace(/^ (?=[,!?])/, '')
+    .replace(/^: - $/, ': ')
     .replace(/ ?([,!?]|\.(?= )) ?(?![ )\]"”'’.,/-])/, '$1 ')
     .replace(/ ?\| ?/, ' | ');
 };

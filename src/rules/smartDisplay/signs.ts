@@ -29,7 +29,9 @@ const isUsefulStar = (
 const isAbout = (gap: string, { previous, next }: Place): boolean =>
   startsWithDigit(next) &&
   /^["'.,:]? ?\(?~\$?$/.test(gap) &&
-  (gap[0] !== '~' || !previous || startsWithDigit(previous));
+  (gap[0] !== '~' ||
+    !previous ||
+    (startsWithDigit(previous) && /\d\D{0,2}$/.test(previous)));
 
 /** "🚫 pets", "🐶 OK", "5★", "I ❤ NY" and "SF → LA". */
 const isPictureWord = (gap: string, { previous, next }: Place): boolean =>
