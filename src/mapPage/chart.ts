@@ -2,10 +2,12 @@
 
 import { isEqual } from 'es-toolkit';
 import {
+  bounds,
   control,
   latLngBounds,
   layerGroup,
   map as createLeafletMap,
+  point,
   type LatLng,
 } from 'leaflet';
 import type { MapMove, MapScene, ZoomRoom } from '../services/map/messages';
@@ -24,6 +26,9 @@ export interface Chart {
 const CREDITS = '© OpenStreetMap contributors · GeoNames';
 const MIN_ZOOM = 2;
 const MAX_ZOOM = 12;
+/** The map opens on the reader too, if both fit at this zoom. */
+const NEARBY_ZOOM = 8;
+const MARK_ROOM = point(64, 96);
 const EDGE = 4;
 
 export const createChart = (
@@ -93,21 +98,28 @@ export const createChart = (
   };
   map.on('moveend', letter);
 
-  const showPin = async (): Promise<void> => {
-    const [ad] = placesOf(scene);
-    const zoom = await openingZoom(tiles, level => frameAround(ad, level));
-    map.invalidateSize().setView(ad, zoom, { animate: false });
+  const zoomForPin = (): Promise<number> =>
+    openingZoom(tiles, zoom => frameAround(placesOf(scene)[0], zoom));
+  const zoomForBoth = (): number =>
+    map.getBoundsZoom(latLngBounds(placesOf(scene)), false, MARK_ROOM);
+
+  const centreOn = (places: LatLng[], zoom: number): void => {
+    const middle = bounds(places.map(at => map.project(at, zoom))).getCenter();
+    map.setView(map.unproject(middle, zoom), zoom, { animate: false });
   };
+  const showPin = async (): Promise<void> =>
+    centreOn([placesOf(scene)[0]], await zoomForPin());
+  const showBoth = async (): Promise<void> =>
+    centreOn(placesOf(scene), Math.min(zoomForBoth(), await zoomForPin()));
+  const open = (): Promise<void> =>
+    scene.reader && zoomForBoth() >= NEARBY_ZOOM ? showBoth() : showPin();
 
   const moves: Record<MapMove, () => unknown> = {
-    zoomIn: () => map.zoomIn(),
-    zoomOut: () => map.zoomOut(),
+    // Leaflet drops a step that is asked for while the last one still animates.
+    zoomIn: () => map.zoomIn(1, { animate: false }),
+    zoomOut: () => map.zoomOut(1, { animate: false }),
     showPin,
-    showBoth: () =>
-      map.fitBounds(latLngBounds(placesOf(scene)), {
-        padding: [48, 48],
-        animate: false,
-      }),
+    showBoth,
   };
 
   const dress = (): void => {
@@ -123,7 +135,7 @@ export const createChart = (
   };
 
   dress();
-  const opened = showPin();
+  const opened = open();
 
   return {
     async show(next) {
@@ -134,7 +146,9 @@ export const createChart = (
       if (!isEqual(previous.inks, next.inks)) {
         ground.redraw();
       }
-      await (isEqual(previous.pin, next.pin) ? letter() : showPin());
+      const readerFound = next.reader && !previous.reader;
+      const pinMoved = !isEqual(previous.pin, next.pin);
+      await (readerFound || pinMoved ? open() : letter());
     },
     move: move => opened.then(moves[move]),
   };

@@ -20,6 +20,7 @@ const ROUNDING: Partial<Record<ShapeKind, number>> = {
   river: 16,
 };
 const RULE_PITCH = 4;
+const WATER_TINT = 0.17;
 
 const towards = ([x, y]: Point, [toX, toY]: Point, limit: number): Point => {
   const part = Math.min(0.5, limit / (Math.hypot(toX - x, toY - y) || 1));
@@ -89,8 +90,11 @@ export const engrave = (
   stroke(river, inks.water, riverWidth);
 
   context.globalCompositeOperation = 'source-atop';
-  context.globalAlpha = 0.24;
-  context.fillStyle = inks.ink;
+  context.globalAlpha = 1 - WATER_TINT;
+  context.fillStyle = inks.paper;
+  context.fillRect(0, 0, SQUARE, SQUARE);
+  context.globalAlpha = 0.45;
+  context.fillStyle = inks.water;
   for (let y = 0; y < SQUARE; y += RULE_PITCH) {
     context.fillRect(0, y, SQUARE, 0.5);
   }
@@ -110,5 +114,6 @@ export const engrave = (
   }
 
   context.globalAlpha = 0.26;
+  context.fillStyle = inks.ink;
   context.fill(halftoneOf(square.towns, zoom));
 };

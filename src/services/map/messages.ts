@@ -7,6 +7,7 @@ export const PAGE_FILE = 'page.html';
 export interface MapInks {
   paper: string;
   ink: string;
+  /** At full strength: the page thins it. */
   water: string;
   pin: string;
   reader: string;
