@@ -8,6 +8,19 @@ import { formatDay } from '../times';
 export type AdState = SiteAd['state'];
 export type MyAd = SiteAd & { accountId: string };
 
+/** Where the site names none. */
+export const USUAL_CURRENCY = 'USD';
+
+/** In the order in which My Ads lists them. */
+export const AD_STATES: AdState[] = [
+  'draft',
+  'pending',
+  'flagged',
+  'active',
+  'expired',
+  'deleted',
+];
+
 export const hasEnded = ({ state }: SiteAd): boolean =>
   state === 'expired' || state === 'deleted';
 

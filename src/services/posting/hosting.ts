@@ -30,6 +30,10 @@ export const createHosting = (
   const inTurn = pLimit(1);
 
   const deleteUnused = async (): Promise<void> => {
+    // A row that could not be read may be a draft.
+    if (disk.health.getState().unreadable > 0) {
+      return;
+    }
     const drafted = new Set(
       drafts.all().flatMap(({ photos }) => photos.map(({ url }) => url)),
     );

@@ -7,6 +7,8 @@ import { type Collection, createCollection } from '../../stores/collection';
 import type { Core } from '../core';
 import type { SiteAccounts } from './accounts';
 
+export const myAdsKey = (accountId: string): string[] => ['myAds', accountId];
+
 export interface MyAds extends Pick<Collection<SiteAd[]>, 'store' | 'load'> {
   /** Resolves to the site's own answer, never to the saved copy. */
   fetch(accountId: string, manner: 'quietly' | 'asking'): Promise<SiteAd[]>;

@@ -51,7 +51,7 @@ const draftSchema = z.object({
 });
 export type DraftPost = z.infer<typeof draftSchema>;
 
-type Change = Partial<DraftPost> | ((draft: DraftPost) => Partial<DraftPost>);
+type Change = Partial<DraftPost>;
 
 /** Changing a draft that is gone does nothing. */
 export interface DraftShelf extends Collection<DraftPost> {
@@ -71,28 +71,24 @@ export const isWorthKeeping = (draft: DraftPost): boolean =>
 export const createDraftShelf = (disk: Disk): DraftShelf => {
   const drafts = createCollection(disk, 'drafts', draftSchema);
 
-  const annotate: DraftShelf['annotate'] = (id, change) => {
+  const amend = (id: string, changeFor: (draft: DraftPost) => Change): void => {
     const draft = drafts.get(id);
     if (draft) {
-      drafts.put(id, {
-        ...draft,
-        ...(typeof change === 'function' ? change(draft) : change),
-      });
+      drafts.put(id, { ...draft, ...changeFor(draft) });
     }
   };
 
   return {
     ...drafts,
-    annotate,
-    revise: (id, change) => {
-      annotate(id, change);
-      annotate(id, ({ revision }) => ({
+    annotate: (id, change) => amend(id, () => change),
+    revise: (id, change) =>
+      amend(id, ({ revision }) => ({
+        ...change,
         revision: revision + 1,
         revisedAt: Date.now(),
-      }));
-    },
+      })),
     annotatePhoto: (id, photoId, change) =>
-      annotate(id, ({ photos }) => ({
+      amend(id, ({ photos }) => ({
         photos: photos.map(photo =>
           photo.id === photoId ? { ...photo, ...change } : photo,
         ),

@@ -1,0 +1,123 @@
+/** The stepped posting form for one draft. */
+
+import X from 'lucide-react-native/icons/x';
+import React, { type ReactElement, useCallback, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
+import { space } from '../../config/theme';
+import { useEditor } from '../../hooks/selling/useEditor';
+import type { DraftOutline } from '../../hooks/selling/useOpenDraft';
+import { usePoster } from '../../hooks/selling/usePoster';
+import { useRegions } from '../../hooks/useRegions';
+import { USUAL_CURRENCY } from '../../rules/posting/standing';
+import type { Confirmation } from '../../services/posting/submission';
+import { AccountChoiceSheet } from '../accounts/AccountChoiceSheet';
+import {
+  Button,
+  IconButton,
+  Notice,
+  OfflineStamp,
+  Page,
+  PageBody,
+  PageHead,
+  PinnedBar,
+  Type,
+} from '../common';
+import { CategoryStep } from './CategoryStep';
+import { DetailsStep } from './DetailsStep';
+import { PhotosStep } from './PhotosStep';
+import { PostingAs } from './PostingAs';
+import { ProofStep } from './ProofStep';
+import { SendControls } from './SendControls';
+import { StepTrail } from './StepTrail';
+
+interface DraftEditorProps {
+  draft: DraftOutline;
+  onSent(confirmation: Confirmation): void;
+}
+
+export const DraftEditor = ({
+  draft,
+  onSent,
+}: DraftEditorProps): ReactElement => {
+  const editor = useEditor(draft, onSent);
+  const { step, category, wording, sending } = editor;
+  const poster = usePoster(draft);
+  const currency =
+    useRegions().regionOf(draft.regionId)?.currency ?? USUAL_CURRENCY;
+
+  const body = useRef<ScrollView>(null);
+  const top = useRef<View>(null);
+  const scrollTo = useCallback(
+    (field: View) =>
+      top.current?.measureInWindow((_left, origin) =>
+        field.measureInWindow((_x, y) =>
+          body.current?.scrollTo({
+            y: y - origin - 3 * space.xxl,
+            animated: false,
+          }),
+        ),
+      ),
+    [],
+  );
+
+  return (
+    <Page pinnedBar={category !== null}>
+      <PageHead title={draft.adId ? 'Edit ad' : 'Post an ad'}>
+        {draft.saved && (
+          <Type as="smallAside" tone="faded">
+            Draft saved
+          </Type>
+        )}
+        <IconButton
+          icon={X}
+          label="Close the editor"
+          disabled={sending}
+          onPress={editor.close}
+        />
+      </PageHead>
+      <PageBody key={step} ref={body}>
+        <View ref={top} collapsable={false}>
+          <StepTrail
+            current={step}
+            onStep={category && !sending ? editor.goTo : undefined}
+          />
+          <PostingAs poster={poster} disabled={sending} />
+          <OfflineStamp />
+        </View>
+        {editor.objection && <Notice message={editor.objection} />}
+        {step === 'Category' && (
+          <CategoryStep regionId={draft.regionId} editor={editor} />
+        )}
+        {step === 'Details' && category && (
+          <DetailsStep
+            form={editor.form}
+            sought={editor.sought}
+            category={category}
+            currency={currency}
+            scrollTo={scrollTo}
+          />
+        )}
+        {step === 'Photos' && <PhotosStep draftId={draft.id} />}
+        {step === 'Proof' && category && wording && (
+          <ProofStep
+            draft={draft}
+            editor={editor}
+            category={category}
+            wording={wording}
+            currency={currency}
+          />
+        )}
+      </PageBody>
+      {category && (
+        <PinnedBar>
+          {step === 'Proof' ? (
+            <SendControls draft={draft} editor={editor} poster={poster} />
+          ) : (
+            <Button label="Continue" onPress={editor.goOn} />
+          )}
+        </PinnedBar>
+      )}
+      <AccountChoiceSheet poster={poster} />
+    </Page>
+  );
+};
