@@ -1,11 +1,52 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import React, { type ReactElement } from 'react';
-import { Page, PageHead } from '../components/common';
+/** One ad in full. */
+
+import {
+  CommonActions,
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
+import React, { type ReactElement, useState } from 'react';
+import { AdAbsent } from '../components/ad/AdAbsent';
+import { AdHead } from '../components/ad/AdHead';
+import { AdPage } from '../components/ad/AdPage';
+import { ContactBar } from '../components/ad/ContactBar';
+import { Page } from '../components/common';
+import { useAd } from '../hooks/useAd';
+import { useSetting } from '../hooks/useSettings';
 
 export const AdScreen = ({
   route,
-}: StaticScreenProps<{ listingId: string }>): ReactElement => (
-  <Page>
-    <PageHead title={route.params.listingId} />
-  </Page>
-);
+}: StaticScreenProps<{ listingId: string }>): ReactElement => {
+  const { listingId } = route.params;
+  const navigation = useNavigation();
+  const ad = useAd(listingId);
+  const { listing, removed } = ad;
+  const smartDisplay = useSetting('smartDisplay');
+  const [original, setOriginal] = useState(false);
+
+  return (
+    <Page pinnedBar>
+      <AdHead
+        listingId={listingId}
+        original={listing && smartDisplay ? original : null}
+        onShowOriginal={setOriginal}
+        onTurnTo={id =>
+          navigation.dispatch(CommonActions.setParams({ listingId: id }))
+        }
+      />
+      {listing ? (
+        <AdPage
+          listing={listing}
+          smart={smartDisplay && !original}
+          removed={removed}
+          savedCopy={ad.savedCopy}
+        />
+      ) : (
+        <AdAbsent ad={ad} />
+      )}
+      {listing && (
+        <ContactBar key={listingId} listing={listing} removed={removed} />
+      )}
+    </Page>
+  );
+};

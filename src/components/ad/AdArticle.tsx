@@ -1,0 +1,73 @@
+/** The ad itself: one column on a phone, two where there is room. */
+
+import React, { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Listing } from '../../../contract';
+import { space } from '../../config/theme';
+import { useAdWording } from '../../hooks/reading/useAdWording';
+import { useMarginalia } from '../../hooks/reading/useMarginalia';
+import { useMark } from '../../hooks/useMarks';
+import { useWindowShape } from '../../hooks/useWindowShape';
+import { Type } from '../common';
+import { MiniMap } from '../map/MiniMap';
+import { PhotoPager } from '../pictures/PhotoPager';
+import { AdHeadline } from './AdHeadline';
+import { AdStamps } from './AdStamps';
+import { MarginNote } from './MarginNote';
+import { Particulars } from './Particulars';
+
+const TWO_COLUMN_WIDTH = 720;
+
+interface AdArticleProps {
+  listing: Listing;
+  smart: boolean;
+  removed: boolean;
+}
+
+export const AdArticle = ({
+  listing,
+  smart,
+  removed,
+}: AdArticleProps): ReactElement => {
+  const { title, price, body } = useAdWording(listing, smart);
+  const { note, replied, formerPrice } = useMarginalia(listing);
+  const favorite = useMark(listing.id)?.kind === 'favorite';
+  const { width, textScale } = useWindowShape();
+  const hasBody = body.trim() !== '';
+  const hasStory = hasBody || listing.imageUrls.length > 0;
+  const wide = hasStory && width / textScale >= TWO_COLUMN_WIDTH;
+
+  return (
+    <View style={styles.article}>
+      <AdHeadline
+        listing={listing}
+        title={title}
+        price={price}
+        formerPrice={formerPrice}
+      />
+      <AdStamps removed={removed} replied={replied} />
+      {favorite && <MarginNote listingId={listing.id} note={note} />}
+      <View style={[styles.columns, wide && styles.sideBySide]}>
+        {hasStory && (
+          <View style={[styles.column, wide && styles.story]}>
+            <PhotoPager listing={listing} />
+            {hasBody && <Type selectable>{body}</Type>}
+          </View>
+        )}
+        <View style={[styles.column, wide && styles.facts]}>
+          <Particulars attributes={listing.attributes} />
+          <MiniMap listing={listing} />
+        </View>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  article: { marginTop: space.md },
+  columns: { gap: space.md, marginTop: space.xs },
+  sideBySide: { flexDirection: 'row', gap: space.lg },
+  column: { gap: 12 },
+  story: { flex: 3 },
+  facts: { flex: 2 },
+});

@@ -1,0 +1,60 @@
+/** The scrolling page of an ad, whose text a pinch enlarges. */
+
+import React, { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { Listing } from '../../../contract';
+import { EditionProvider } from '../../contexts/EditionContext';
+import { useTextZoom } from '../../hooks/reading/useTextZoom';
+import { useEdition } from '../../hooks/useEdition';
+import { OfflineStamp, PageBody } from '../common';
+import { AdArticle } from './AdArticle';
+import { AdDateline } from './AdDateline';
+import { AdFoot } from './AdFoot';
+import { ZoomStepper } from './ZoomStepper';
+
+interface AdPageProps {
+  listing: Listing;
+  smart: boolean;
+  removed: boolean;
+  savedCopy: boolean;
+}
+
+export const AdPage = ({
+  listing,
+  smart,
+  removed,
+  savedCopy,
+}: AdPageProps): ReactElement => {
+  const { zoom, zoomTo, pinch, scrollProps } = useTextZoom();
+  const { typeScale } = useEdition();
+  const scroller = scrollProps.ref;
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [listing.id, scroller]);
+
+  return (
+    <PageBody {...scrollProps} contentContainerStyle={styles.broadsheet}>
+      <GestureDetector gesture={pinch} touchAction="pan-y" userSelect="text">
+        <View collapsable={false}>
+          <AdDateline listing={listing} />
+          <OfflineStamp savedCopy={savedCopy} />
+          <EditionProvider typeScale={typeScale * zoom}>
+            <AdArticle
+              key={listing.id}
+              listing={listing}
+              smart={smart}
+              removed={removed}
+            />
+          </EditionProvider>
+        </View>
+      </GestureDetector>
+      <View>
+        <ZoomStepper zoom={zoom} onZoom={zoomTo} />
+        <AdFoot key={listing.id} listing={listing} removed={removed} />
+      </View>
+    </PageBody>
+  );
+};
+
+const styles = StyleSheet.create({ broadsheet: { maxWidth: 1080 } });
