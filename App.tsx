@@ -8,6 +8,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { CloudSheets } from './src/components/cloud/CloudSheets';
 import { QuestionSheet, ToastBar } from './src/components/common';
 import { UpgradeSheet } from './src/components/upgrade/UpgradeSheet';
 import { EditionProvider } from './src/contexts/EditionContext';
@@ -47,6 +48,7 @@ export const App = ({
               >
                 <Routes />
                 <UpgradeSheet />
+                <CloudSheets />
                 <QuestionSheet />
                 <ToastBar />
               </ErrorBoundary>
