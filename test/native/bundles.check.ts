@@ -3,8 +3,10 @@
 import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import { join, relative } from 'node:path';
-import { before, describe, test } from 'node:test';
+import { after, before, describe, test } from 'node:test';
+import { startSite } from '../../dev/site';
 import { siteLogins } from '../../dev/testLogins';
+import { startPretendPhone } from './pretendPhone';
 import { RELEASE_SETTINGS } from './releaseSettings';
 import { reactNative, readJson, readText, run, scratchFolder } from './tools';
 
@@ -71,9 +73,12 @@ const bundle = (entry: string, platform: string) => {
 for (const platform of ['ios', 'android']) {
   describe(`the ${platform} release bundle`, () => {
     let release;
-    before(() => {
+    let site;
+    before(async () => {
       release = bundle('index.js', platform);
+      site = await startSite();
     });
+    after(() => site?.close());
 
     test('compiles to Hermes bytecode', { skip: noHermesc }, () => {
       const bytecode = `${release.file}.hbc`;
@@ -116,6 +121,26 @@ for (const platform of ['ios', 'android']) {
         [],
       );
     });
+
+    test('starts, finds the nearest edition and follows a link to its ads', async () => {
+      const phone = startPretendPhone(release.file, platform, site.url);
+      phone.launch();
+      await phone.shows(/San Francisco Bay/);
+      await phone.shows(/Motorcycles/);
+
+      phone.openLink('redpencil://search?category=motorcycles');
+      await phone.shows(/^\$[\d,]+$/);
+    });
+
+    if (platform === 'android') {
+      test('finishes a wake-up with no screen, and loads none', async () => {
+        const phone = startPretendPhone(release.file, platform, site.url);
+        await phone.wakeHeadless();
+
+        assert.ok(phone.modulesUsed.has('RNAsyncStorage'));
+        assert.ok(!phone.modulesUsed.has('RNGestureHandlerModule'));
+      });
+    }
   });
 }
 
