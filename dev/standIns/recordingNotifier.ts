@@ -30,11 +30,12 @@ const subscribeTo =
     return () => listeners.delete(listener);
   };
 
-export const createRecordingNotifier = (): RecordingNotifier => {
+export const createRecordingNotifier = (onCall?: (call: NotifierCall) => void): RecordingNotifier => {
   const checks = new Set<(deadline: AbortSignal) => Promise<void>>();
   const tapListeners = new Set<(link: string) => void>();
   const record = async (call: NotifierCall): Promise<void> => {
     notifier.calls.push(call);
+    onCall?.(call);
   };
 
   const notifier: RecordingNotifier = {

@@ -1,11 +1,29 @@
+/** One saved search, run. A tap on its row or on its notification leads here. */
+
 import type { StaticScreenProps } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
 import React, { type ReactElement } from 'react';
-import { Page, PageHead } from '../components/common';
+import { EmptyState, Page, PageHead } from '../components/common';
+import { SavedSearchPage } from '../components/searches/SavedSearchPage';
+import { useSavedSearch } from '../hooks/searches/useSavedSearches';
+import { useGoBack } from '../hooks/useGoBack';
 
 export const SavedSearchScreen = ({
   route,
-}: StaticScreenProps<{ searchId: string }>): ReactElement => (
-  <Page>
-    <PageHead title={route.params.searchId} />
-  </Page>
-);
+}: StaticScreenProps<{ searchId: string }>): ReactElement => {
+  const search = useSavedSearch(route.params.searchId);
+  const goBack = useGoBack();
+  return search ? (
+    <SavedSearchPage key={search.id} search={search} />
+  ) : (
+    <Page>
+      <PageHead />
+      <EmptyState
+        icon={SearchX}
+        title="This search is no longer here"
+        message="It was deleted, or it belongs to a cloud account that is not signed in."
+        action={{ label: 'See saved searches', run: goBack }}
+      />
+    </Page>
+  );
+};

@@ -16,7 +16,7 @@ export const searchTallySchema = z.object({
   criteria: z.string(),
   /** The last `lastSeenPostedAt` taken into account. A later one was set on another device. */
   lastSeenMs: z.number(),
-  /** A notification has been sent and not withdrawn. */
+  /** A notification may be on show. */
   notified: z.boolean(),
   regions: z.record(z.string(), regionTallySchema),
 });

@@ -17,6 +17,8 @@ import { formatCount, formatPrice } from '../money';
 import { withDots } from '../printedAd';
 import { MAX_NEW_COUNT } from './regionTally';
 
+export const EVERY_CATEGORY_NAME = 'All categories';
+
 const SUGGESTED_WORDS = 6;
 
 export const searchNameFormSchema = z.object({
@@ -73,17 +75,19 @@ const describeRange = (
   return isPrice && currency ? span : `${field.label} ${span}`;
 };
 
-/** "Motorcycles · “honda” · up to $5,000 · Has a picture" */
-export const describeTerms = (
-  { categoryCode, query, filters }: SearchTerms,
+export const describeCategory = (
+  code: string,
+  category: Category | undefined,
+): string =>
+  code === ALL_CATEGORIES ? EVERY_CATEGORY_NAME : category?.name ?? upperFirst(code);
+
+/** "up to $5,000 · Has a picture · Make: Honda" */
+export const describeFilters = (
+  filters: Filters,
   category: Category | undefined,
   currency: string | undefined,
 ): string =>
   withDots(
-    categoryCode === ALL_CATEGORIES
-      ? 'All categories'
-      : category?.name ?? upperFirst(categoryCode),
-    query && `“${query}”`,
     ...filterFieldsOf(category).map(field => {
       const value = filters[field.key];
       if (field.type === 'range') {

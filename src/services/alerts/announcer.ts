@@ -61,6 +61,7 @@ export const createAnnouncer = (
     }
     // The badge is stored before the notification and the receipt after it. A kill in
     // between then loses nothing, and the repeat replaces the first under the same id.
+    book.amend(searchId, tally => ({ ...tally, notified: true }));
     await disk.flush().catch(noop);
     const entry = withNews(searchId);
     if (entry) {

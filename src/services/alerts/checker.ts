@@ -101,7 +101,9 @@ export const createChecker = (
         return 'put-off';
       }
       book.amend(search.id, tally =>
-        mapRegions(tally, (each, id) => (id === regionId ? change(each) : each)),
+        mapRegions(tally, (each, id) =>
+          id === regionId ? change(each) : each,
+        ),
       );
       return outcome;
     };

@@ -44,9 +44,17 @@ export const createAlerts = (
   const book = createTallyBook(core, stores, hunting);
   const announcer = createAnnouncer(core, stores, book);
   const checker = createChecker(core, stores, book, hunting);
-  const rounds = createRounds({ core, stores, book, checker, announcer, watch });
+  const rounds = createRounds({
+    core,
+    stores,
+    book,
+    checker,
+    announcer,
+    watch,
+  });
 
-  const report = (error: Error): void => core.device.crashReporter?.report(error);
+  const report = (error: Error): void =>
+    core.device.crashReporter?.report(error);
   const catchUp = (): void => {
     rounds.catchUp().catch(report);
   };
@@ -61,7 +69,9 @@ export const createAlerts = (
     noteViewing: (searchId, viewing) => {
       book.amend(searchId, tally => afterViewing(tally, viewing, Date.now()));
       if (viewing.fromTop && viewing.liveRegionIds.length > 0) {
-        searches.noteCheck(searchId, { lastCheckedAt: new Date().toISOString() });
+        searches.noteCheck(searchId, {
+          lastCheckedAt: new Date().toISOString(),
+        });
       }
     },
 

@@ -50,7 +50,10 @@ export const createRounds = ({
   const errands = (regionsOf: (entry: Entry) => string[]): Errand[] =>
     book
       .entries()
-      .map(entry => ({ ...entry, regionIds: mayAsk() ? regionsOf(entry) : [] }));
+      .map(entry => ({
+        ...entry,
+        regionIds: mayAsk() ? regionsOf(entry) : [],
+      }));
 
   /** What was read, crossed off or deleted on another device must raise no alert here. */
   const syncFirst = (deadline?: AbortSignal): Promise<void> =>
@@ -90,6 +93,9 @@ export const createRounds = ({
             startedAt !== null || (failed && entry.search.alertsOn),
         );
 
+  const mayAnnounce = (entry: Entry): boolean =>
+    regionsDue(entry).length > 0 || entry.search.newCount > 0;
+
   return {
     wake: deadline =>
       inTurn(async () => {
@@ -104,7 +110,7 @@ export const createRounds = ({
 
     catchUp: () =>
       inTurn(async () => {
-        if (book.entries().some(({ search }) => search.alertsOn)) {
+        if (book.entries().some(mayAnnounce)) {
           await syncFirst();
         }
         await checker.check(errands(regionsDue), announcer.announce);

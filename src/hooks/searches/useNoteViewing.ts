@@ -1,0 +1,36 @@
+/** Tells alerts what a page has shown of a saved search. */
+
+import { difference } from 'es-toolkit';
+import { useRef } from 'react';
+import type { Listing, SavedSearch } from '../../../contract';
+import type { FeedState } from '../../services/feed';
+import { useServices } from '../useServices';
+
+export const useNoteViewing = (
+  search: SavedSearch | undefined,
+): ((feed: FeedState) => void) => {
+  const { alerts, connectivity } = useServices();
+  // A page that only grows keeps the very object at its top.
+  const topAd = useRef<Listing | null>(null);
+
+  return ({ listings, hasMore, savedCopy, troubles }) => {
+    const fromTop = listings[0] !== topAd.current;
+    topAd.current = listings[0] ?? null;
+    if (!search) {
+      return;
+    }
+    const troubled = troubles.map(({ regionId }) => regionId);
+    const unreached = savedCopy
+      ? search.regionIds
+      : troubles
+          .filter(({ kind }) => kind === 'failed' || kind === 'saved')
+          .map(({ regionId }) => regionId);
+    alerts.noteViewing(search.id, {
+      ads: listings,
+      hasMore,
+      fromTop,
+      liveRegionIds: savedCopy ? [] : difference(search.regionIds, troubled),
+      failedRegionIds: connectivity.getState().online ? unreached : [],
+    });
+  };
+};
