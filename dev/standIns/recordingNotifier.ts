@@ -30,7 +30,9 @@ const subscribeTo =
     return () => listeners.delete(listener);
   };
 
-export const createRecordingNotifier = (onCall?: (call: NotifierCall) => void): RecordingNotifier => {
+export const createRecordingNotifier = (
+  onCall?: (call: NotifierCall) => void,
+): RecordingNotifier => {
   const checks = new Set<(deadline: AbortSignal) => Promise<void>>();
   const tapListeners = new Set<(link: string) => void>();
   const record = async (call: NotifierCall): Promise<void> => {

@@ -29,7 +29,7 @@ import { FREE_TIER } from '../rules/limits';
 const COLUMN_WIDTH = 380;
 
 export const SearchesScreen = (): ReactElement => {
-  const navigation = useNavigation('SearchIndex');
+  const navigation = useNavigation();
   const { inUse } = useSavedSearches();
   const { hours } = useAlertInterval();
   const { width, textScale } = useWindowShape();
@@ -37,6 +37,12 @@ export const SearchesScreen = (): ReactElement => {
   const refresh = useCheckNow();
   const now = useNow();
   const [menuId, setMenuId] = useState<string>();
+
+  const run = (searchId: string): void =>
+    navigation.navigate('Tabs', {
+      screen: 'Searches',
+      params: { screen: 'SavedSearch', params: { searchId } },
+    });
 
   return (
     <Page>
@@ -75,9 +81,7 @@ export const SearchesScreen = (): ReactElement => {
               search={search}
               now={now}
               onMenu={() => setMenuId(search.id)}
-              onRun={() =>
-                navigation.navigate('SavedSearch', { searchId: search.id })
-              }
+              onRun={() => run(search.id)}
             />
           )}
         />

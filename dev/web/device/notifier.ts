@@ -37,7 +37,10 @@ export const createBrowserNotifier = (): RecordingNotifier => {
   const banners = new Map<string, HTMLElement>();
   let wakeUps: number | undefined;
 
-  const show = (title: string, { id = title, body = '', link = '' } = {}): void => {
+  const show = (
+    title: string,
+    { id = title, body = '', link = '' } = {},
+  ): void => {
     const banner = document.createElement('button');
     banner.style.cssText = BANNER_STYLE;
     banner.append(line('strong', title), line('span', body));
@@ -76,7 +79,8 @@ export const createBrowserNotifier = (): RecordingNotifier => {
 
   const notifier = createRecordingNotifier(act);
   notifier.permission =
-    (localStorage.getItem(PERMISSION_KEY) as AlertPermission | null) ?? 'not-asked';
+    (localStorage.getItem(PERMISSION_KEY) as AlertPermission | null) ??
+    'not-asked';
   notifier.onTap(follow);
   document.addEventListener('visibilitychange', () => {
     if (!document.hidden) {

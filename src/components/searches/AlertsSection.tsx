@@ -79,5 +79,10 @@ export const AlertsSection = (): ReactElement => {
 
 const styles = StyleSheet.create({
   interval: { marginVertical: 12 },
-  ends: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: 12 },
+  ends: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    marginTop: 12,
+  },
 });

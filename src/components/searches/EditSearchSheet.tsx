@@ -26,11 +26,17 @@ export const EditSearchSheet = ({
 }: EditSearchSheetProps): ReactElement => {
   const editing = useSearchEditing(search, onClose);
   const { control, draft } = editing;
-  const { category, categoryName, regionNames, filters } = useTermsInWords(draft);
+  const { category, categoryName, regionNames, filters } =
+    useTermsInWords(draft);
   const [part, setPart] = useState<Part | null>(null);
 
   const row = (label: Part, detail: string): ReactElement => (
-    <MenuRow label={label} detail={detail} onward onPress={() => setPart(label)} />
+    <MenuRow
+      label={label}
+      detail={detail}
+      onward
+      onPress={() => setPart(label)}
+    />
   );
   const sheetOf = (label: Part): { visible: boolean; onClose(): void } => ({
     visible: visible && part === label,

@@ -60,7 +60,10 @@ export const SaveSearchChip = ({
           onChange={setAlertsOn}
         />
       </NameSheet>
-      <SearchMenu search={sheet === 'menu' ? saved : undefined} onClose={close} />
+      <SearchMenu
+        search={sheet === 'menu' ? saved : undefined}
+        onClose={close}
+      />
     </>
   );
 };

@@ -13,7 +13,7 @@ export const TermsLines = ({ terms }: { terms: SearchTerms }): ReactElement => {
   return (
     <View>
       <Type numberOfLines={4} style={useStyles().summary}>
-{withDots(categoryName, terms.query && `“${terms.query}”`, filters)}
+        {withDots(categoryName, terms.query && `“${terms.query}”`, filters)}
       </Type>
       <Type as="aside" tone="faded">
         {withDots(...regionNames)}

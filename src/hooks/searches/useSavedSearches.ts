@@ -3,7 +3,10 @@
 import { useStore } from 'zustand';
 import type { Category, SavedSearch, SearchTerms } from '../../../contract';
 import { regionsWhere } from '../../rules/alerts/searchTally';
-import { describeCategory, describeFilters } from '../../rules/alerts/searchWords';
+import {
+  describeCategory,
+  describeFilters,
+} from '../../rules/alerts/searchWords';
 import { sameTerms } from '../../rules/alerts/terms';
 import type { SearchesState } from '../../stores/library';
 import { useCategories } from '../useCategories';
@@ -23,7 +26,9 @@ const useSearchWhere = (
 export const useSavedSearch = (searchId?: string): SavedSearch | undefined =>
   useSearchWhere(search => search.id === searchId);
 
-export const useSavedAs = (terms: SearchTerms | null): SavedSearch | undefined =>
+export const useSavedAs = (
+  terms: SearchTerms | null,
+): SavedSearch | undefined =>
   useSearchWhere(search => terms !== null && sameTerms(search, terms));
 
 export const useFailedRegionIds = (searchId: string): string[] => {
@@ -50,7 +55,7 @@ export const useTermsInWords = (terms: SearchTerms): TermsInWords => {
   return {
     category,
     categoryName: describeCategory(terms.categoryCode, category),
- filters: describeFilters(terms.filters, category, currency),
+    filters: describeFilters(terms.filters, category, currency),
     regionNames: terms.regionIds.map(nameOf),
   };
 };

@@ -19,7 +19,9 @@ export const useSearchActions = (): SearchActions => {
 
   const save: SearchActions['save'] = async details => {
     if (searches.add({ ...details, lastSeenPostedAt: null }) === 'over-limit') {
-      return (await prompts.offerUpgrade('searches')) ? save(details) : undefined;
+      return (await prompts.offerUpgrade('searches'))
+        ? save(details)
+        : undefined;
     }
     prompts.toast({ message: `Saved “${details.name}”`, tone: 'success' });
     if (details.alertsOn) {

@@ -2,7 +2,12 @@
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Control, useForm } from 'react-hook-form';
-import { ALL_CATEGORIES, type Category, type Filters, type SavedSearch } from '../../../contract';
+import {
+  ALL_CATEGORIES,
+  type Category,
+  type Filters,
+  type SavedSearch,
+} from '../../../contract';
 import {
   type NamedTerms,
   searchFormSchema,

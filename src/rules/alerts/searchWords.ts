@@ -79,7 +79,9 @@ export const describeCategory = (
   code: string,
   category: Category | undefined,
 ): string =>
-  code === ALL_CATEGORIES ? EVERY_CATEGORY_NAME : category?.name ?? upperFirst(code);
+  code === ALL_CATEGORIES
+    ? EVERY_CATEGORY_NAME
+    : category?.name ?? upperFirst(code);
 
 /** "up to $5,000 · Has a picture · Make: Honda" */
 export const describeFilters = (

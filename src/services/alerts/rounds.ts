@@ -48,12 +48,10 @@ export const createRounds = ({
 
   /** A search with no region to ask still gets its turn to announce what was held back. */
   const errands = (regionsOf: (entry: Entry) => string[]): Errand[] =>
-    book
-      .entries()
-      .map(entry => ({
-        ...entry,
-        regionIds: mayAsk() ? regionsOf(entry) : [],
-      }));
+    book.entries().map(entry => ({
+      ...entry,
+      regionIds: mayAsk() ? regionsOf(entry) : [],
+    }));
 
   /** What was read, crossed off or deleted on another device must raise no alert here. */
   const syncFirst = (deadline?: AbortSignal): Promise<void> =>
