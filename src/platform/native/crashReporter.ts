@@ -8,7 +8,8 @@ import { scrubReport } from './scrubReport';
 /** Turning reports off stops them at once. Turning them on starts them at the next launch. */
 export const startCrashReporter = (): CrashReporter => {
   const turnedOff = createMarker('crash-reports-off');
-  const started = turnedOff.isSet().then(off => {
+  const offAtLaunch = turnedOff.isSet();
+  const started = offAtLaunch.then(off => {
     if (!off) {
       Bugsnag.start({ onError: scrubReport });
     }
@@ -17,7 +18,8 @@ export const startCrashReporter = (): CrashReporter => {
 
   return {
     setEnabled: async enabled => {
-      await started;
+      // Both halves must read the same marker before it changes.
+      await offAtLaunch;
       await (enabled ? turnedOff.clear() : turnedOff.set());
     },
     report: async error => {
