@@ -40,6 +40,7 @@ export const openReader = async (
     permissions: [
       'clipboard-read',
       'clipboard-write',
+      'local-network-access',
       ...(location ? ['geolocation'] : []),
     ],
   });
@@ -58,6 +59,17 @@ export const openReader = async (
       complaints.push(message.text());
     }
   });
+
+  // Chromium forgets an emulated outage in navigator.onLine when the page is loaded again.
+  await context.addInitScript(
+    "Object.defineProperty(navigator, 'onLine', { get: () => localStorage.network !== 'offline' })",
+  );
+  const setNetwork = async (state: 'online' | 'offline') => {
+    await context.setOffline(state === 'offline');
+    await page.evaluate(
+      `localStorage.network = '${state}'; dispatchEvent(new Event('${state}'))`,
+    );
+  };
 
   const reader = {
     page,
@@ -83,9 +95,9 @@ export const openReader = async (
       await context.route(`${appUrl}/**`, async route =>
         route.fulfill({ response: await route.fetch() }),
       );
-      await context.setOffline(true);
+      await setNetwork('offline');
     },
-    goOnline: () => context.setOffline(false),
+    goOnline: () => setNetwork('online'),
 
     close: async () => {
       await context.unrouteAll({ behavior: 'ignoreErrors' });

@@ -78,7 +78,8 @@ export const RegionIndex = ({
       </Gutter>
       {lines.length > 0 ? (
         <FlashList
-          key={typed}
+          // New matches, or the nearest edition arriving, start the list from its top.
+          key={`${typed} ${locating}`}
           data={lines}
           renderItem={renderLine}
           keyExtractor={({ heading, region }) => `${heading}/${region?.id}`}
