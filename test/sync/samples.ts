@@ -2,26 +2,10 @@
 
 import type { Listing } from '../../contract';
 import type { NewSearch } from '../../src/stores/library';
+import { aListing } from '../cloud/support/records';
 
-export const sampleAd = (id: string, more: Partial<Listing> = {}): Listing => ({
-  id,
-  regionId: 'sfbay',
-  categoryCode: 'furniture',
-  title: `Oak desk ${id}`,
-  price: 120,
-  currency: 'USD',
-  body: 'Three drawers, one of which sticks.',
-  attributes: [],
-  imageUrls: [],
-  lat: null,
-  lon: null,
-  neighborhood: 'Alameda',
-  postedAt: '2027-01-04T09:00:00.000Z',
-  updatedAt: '2027-01-04T09:00:00.000Z',
-  url: `https://example.com/ads/${id}`,
-  removed: false,
-  ...more,
-});
+export const sampleAd = (id: string, more: Partial<Listing> = {}): Listing =>
+  aListing({ id, title: `Oak desk ${id}`, ...more });
 
 export const sampleSearch = (name: string): NewSearch => ({
   name,

@@ -3,9 +3,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Cloud from 'lucide-react-native/icons/cloud';
 import React, { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useCloudIdentity } from '../../hooks/cloud/useCloud';
-import { MenuRow, Notice, SectionHead } from '../common';
+import { MenuRow, Notice, Section } from '../common';
 import { SyncLines } from './SyncLines';
 
 export const CloudSection = (): ReactElement => {
@@ -14,8 +13,7 @@ export const CloudSection = (): ReactElement => {
   const signIn = (): void => navigation.navigate('CloudSignIn');
 
   return (
-    <View>
-      <SectionHead title="Sync" />
+    <Section title="Sync">
       {needsSignIn && (
         <Notice
           message="Sync is paused until you sign in again."
@@ -42,6 +40,6 @@ export const CloudSection = (): ReactElement => {
           onPress={signIn}
         />
       )}
-    </View>
+    </Section>
   );
 };

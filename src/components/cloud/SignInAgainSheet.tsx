@@ -24,8 +24,8 @@ export const SignInAgainSheet = (): ReactElement => {
       onClose={() => setPutOff(true)}
     >
       <Type>
-        The session of {email} has ended on this device. Everything is still
-        here, and your changes wait to be sent.
+        Enter the password for {email}. Everything is still here, and your
+        changes wait to be sent.
       </Type>
       <AccountForm
         schema={cloudLoginSchema}

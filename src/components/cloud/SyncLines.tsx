@@ -48,7 +48,7 @@ export const SyncLines = (): ReactElement => {
           {lastSyncedAt ? formatAgo(lastSyncedAt, now) : 'not yet'}
         </Type>
       </LeaderRow>
-      <LeaderRow label="Waiting to be sent">
+      <LeaderRow label="Waiting">
         <Type as="aside">
           {waiting > 0 ? countOf(waiting, 'change') : 'nothing'}
         </Type>

@@ -22,6 +22,8 @@ interface Round {
   signal: AbortSignal;
 }
 
+const TOO_LARGE = 'It is too large to sync.';
+
 const withoutDeviceFields = (batch: RecordBatch): RecordBatch => ({
   ...batch,
   searches: batch.searches.map(search => keepDeviceFields(search, undefined)),
@@ -48,10 +50,10 @@ export const exchange = async ({
       api.push(token, withoutDeviceFields(batch), { signal }),
     );
     assertSameOwner();
-    for (const { collection, index, message } of reply.refused) {
+    for (const { collection, index, code, message } of reply.refused) {
       const record = batch[collection][index];
       if (record) {
-        refused.set(record, message);
+        refused.set(record, code === 'too_large' ? TOO_LARGE : message);
       }
     }
     const accepted = records.filter(record => !refused.has(record));
@@ -63,9 +65,7 @@ export const exchange = async ({
     const { batches, oversized } = packBatches(
       [...searches, ...marks].filter(record => !refused.has(record)),
     );
-    oversized.forEach(record =>
-      refused.set(record, 'It is too large to sync.'),
-    );
+    oversized.forEach(record => refused.set(record, TOO_LARGE));
     for (const batch of batches) {
       await pushBatch(batch);
     }
