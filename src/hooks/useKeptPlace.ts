@@ -4,12 +4,8 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useMemo, useRef } from 'react';
 import type { Listing } from '../../contract';
 
-/** The list's own jump to its place reports scrolling for about this long after it loads. */
-const SETTLING_MS = 300;
-
 interface KeptPlace {
   initialScrollIndex: number | undefined;
-  onLoad(): void;
   onScroll(): void;
 }
 
@@ -17,6 +13,12 @@ interface Place {
   listings: readonly Listing[];
   index: number;
 }
+
+const isAtTop = (list: FlashListRef<Listing>, index: number): boolean => {
+  const cell = list.getLayout(index);
+  const top = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+  return top > 0 && cell !== undefined && Math.abs(cell.y - top) < cell.height;
+};
 
 /** Where the ad at a place is now or, if it is gone, the next one that is left. */
 const findAgain = (place: Place, listings: readonly Listing[]): number => {
@@ -47,23 +49,20 @@ export const useKeptPlace = (
     }
   }, [list, listings]);
 
-  return useMemo(() => {
-    const initialScrollIndex = place.current.index || undefined;
-    let settledAt = initialScrollIndex ? Infinity : 0;
-    return {
+  return useMemo(
+    () => ({
       setting,
-      initialScrollIndex,
-      onLoad: () => {
-        settledAt = Math.min(settledAt, Date.now() + SETTLING_MS);
-      },
+      initialScrollIndex: place.current.index || undefined,
       onScroll: () => {
-        if (list.current && Date.now() > settledAt) {
+        // Always taking the first ad in view would slip back a row at each turn of the device.
+        if (list.current && !isAtTop(list.current, place.current.index)) {
           place.current.index = Math.max(
             0,
             list.current.getFirstVisibleIndex(),
           );
         }
       },
-    };
-  }, [list, setting]);
+    }),
+    [list, setting],
+  );
 };

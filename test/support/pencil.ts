@@ -1,15 +1,38 @@
 /** Drawing on a page of classifieds. */
 
 import type { Locator } from '@playwright/test';
+import type { StandInSite } from '../../dev/site';
+import { MOTORCYCLES } from './browsing';
+import type { Point } from './finger';
 import type { Reader } from './reader';
 import { ovalIn, zedIn } from './strokes';
 
+/** Opens a page of ads of uneven heights, titled "Lot 0, ...", "Lot 1, ..." and so on. */
+export const openNumberedAds = async (reader: Reader, site: StandInSite) => {
+  site.controls.clearAds('sfbay');
+  site.controls.addAds(150, index => ({
+    title: `Lot ${index}, a motorcycle`,
+    body: 'It starts and runs well. '.repeat(1 + (index % 3)),
+  }));
+  await reader.launch(MOTORCYCLES);
+  await reader.ads('Lot 7,').waitFor();
+  await atRest(reader);
+};
+
+/** Chromium swallows a tap that closely follows a stroke, as one that stops its fling. */
+const drawAndSettle = async (reader: Reader, stroke: Point[]) => {
+  await reader.finger.draw(stroke);
+  await reader.page.getByTestId('ink').waitFor({ state: 'detached' });
+  await atRest(reader);
+};
+
 export const circle = async (reader: Reader, ad: Locator) =>
-  reader.finger.draw(ovalIn(await ad.boundingBox(), { steps: 28 }));
+  drawAndSettle(reader, ovalIn(await ad.boundingBox(), { steps: 28 }));
 
 export const crossOff = async (reader: Reader, ad: Locator) => {
   const box = await ad.boundingBox();
-  await reader.finger.draw(
+  await drawAndSettle(
+    reader,
     zedIn({ ...box, y: box.y + 12, height: box.height - 24 }, 18),
   );
 };
@@ -49,3 +72,14 @@ export const adsInView = (reader: Reader) =>
       .filter(ad => ad.bottom > frame.top + 1 && ad.top < frame.bottom)
       .sort((a, b) => a.top - b.top || a.left - b.left);
   });
+
+export const lot = (reader: Reader, number: number) =>
+  reader.ads(`Lot ${number},`);
+
+/** Each mark as its kind and title. */
+export const marksOf = (reader: Reader) =>
+  reader.page.evaluate(() =>
+    [...globalThis.redPencil.library.marks.store.getState().byId.values()].map(
+      mark => `${mark.kind} ${mark.snapshot.title}`,
+    ),
+  );

@@ -4,6 +4,7 @@ import React, { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { StrokeScrollViewProps } from '../../../src/platform';
 import { gapBetween } from '../../../src/rules/strokes/geometry';
+import './coveredScreens.css';
 import { watchStrokes } from './watchStrokes';
 
 const TAP_SLOP = 10;

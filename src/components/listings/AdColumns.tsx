@@ -83,7 +83,6 @@ export const AdColumns = ({
         renderScrollComponent={renderScrollView}
         keyExtractor={idOf}
         initialScrollIndex={place.initialScrollIndex}
-        onLoad={place.onLoad}
         onScroll={place.onScroll}
         onEndReached={onEndReached}
         onEndReachedThreshold={2}
