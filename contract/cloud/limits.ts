@@ -10,6 +10,8 @@ export const MAX_AUTH_BYTES = 16 * 1024;
 export const MAX_PUSH_RECORDS = 1000;
 /** A character of JSON takes at most 3 bytes. */
 export const MAX_PUSH_BYTES = 8 * MIB;
+/** Strings, numbers, arrays and objects in one PUT. A usual mark has under 100. */
+export const MAX_PUSH_VALUES = 400_000;
 /** Of one record, as `JSON.stringify(record).length`. */
 export const MAX_RECORD_LENGTH = 250_000;
 /** Of one record: its strings, numbers, arrays and objects, and how deep they nest. */

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 import { cloudAt, PASSWORD, plainPicture } from './support/client';
 import { withDatabase } from './support/clouds';
 import { aMark, aSearch } from './support/records';
@@ -18,8 +18,8 @@ const copyProductionDependencies = folder => {
     ['ls', '--workspace', 'server', '--omit=dev', '--all', '--parseable'],
     { cwd: CHECKOUT, encoding: 'utf8' },
   );
-  for (const path of listed.match(/node_modules.*/g)) {
-    if (!path.endsWith('red-pencil-server')) {
+  for (const path of listed.split('\n').map(line => relative(CHECKOUT, line))) {
+    if (path.includes('node_modules') && !path.endsWith('red-pencil-server')) {
       cpSync(join(CHECKOUT, path), join(folder, path), { recursive: true });
     }
   }
@@ -31,9 +31,10 @@ describe('the built server, outside the checkout', () => {
   let server;
 
   beforeAll(async () => {
-    buildServerInto(folder);
+    const dist = join(folder, 'server/dist');
+    buildServerInto(dist);
     copyProductionDependencies(folder);
-    server = await spawnServer(folder, { DATABASE_URL: database.url() });
+    server = await spawnServer(dist, { DATABASE_URL: database.url() });
   }, 180_000);
   afterAll(async () => {
     await server?.stop();

@@ -123,4 +123,39 @@ describe('the merge in PostgreSQL', () => {
       ids.map(id => version(id, 19, 19)),
     );
   });
+
+  it('keeps apart the accounts whose pushes share a commit, on two servers', async () => {
+    const clouds = [cloudAt(await startServer()), cloudAt(await startServer())];
+    const [signedOut, ...devices] = await Promise.all(
+      Array.from({ length: 8 }, () => clouds[0].register()),
+    );
+    await signedOut.post('/auth/logout', {
+      refreshToken: signedOut.refreshToken,
+    });
+    const ownMark = (device, round) =>
+      aMark({ note: device.email, updatedAt: at(round) });
+
+    for (let round = 0; round < 5; round += 1) {
+      const pushAll = (cloud, pushers) =>
+        Promise.all(
+          pushers.map(device =>
+            cloud
+              .signedIn(device)
+              .send('PUT', '/sync', { marks: [ownMark(device, round)] }),
+          ),
+        );
+      const [[refusal, ...forward], backward] = await Promise.all([
+        pushAll(clouds[0], [signedOut, ...devices]),
+        pushAll(clouds[1], devices.toReversed()),
+      ]);
+      expect(refusal.status).toBe(401);
+      // Of each device's two pushes, the second ties with the first.
+      expect(
+        forward.map(({ body }, n) => [
+          ...body.marks,
+          ...backward.at(-1 - n).body.marks,
+        ]),
+      ).toEqual(devices.map(device => [ownMark(device, round)]));
+    }
+  });
 });

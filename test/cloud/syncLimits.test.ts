@@ -2,6 +2,7 @@ import {
   DEFAULT_QUOTAS,
   MAX_PUSH_BYTES,
   MAX_PUSH_RECORDS,
+  MAX_PUSH_VALUES,
   MAX_RECORD_LENGTH,
 } from '../../contract/cloud';
 import { describeBothClouds } from './support/clouds';
@@ -57,6 +58,15 @@ describeBothClouds('the limits of sync', { quotas }, cloud => {
     expect((await phone.pull()).marks).toEqual([aMark()]);
   });
 
+  it('does not take brackets in text for nesting', async () => {
+    const phone = await cloud.register();
+    const snapshot = aListing({
+      body: `\\"${'['.repeat(MAX_PUSH_VALUES / 2)}`,
+    });
+    const reply = await phone.push({ marks: manyMarks('ad', 3, { snapshot }) });
+    expect(reply.refused).toEqual([]);
+  });
+
   it('takes an edit from a clock that is years fast, and the edit after it', async () => {
     const phone = await cloud.register();
     const undone = aMark({
@@ -82,6 +92,7 @@ describeBothClouds('the limits of sync', { quotas }, cloud => {
       'marks',
     ],
     ['PUT', '', { marks: ['x'.repeat(MAX_PUSH_BYTES)] }, 'too_large', null],
+    ['PUT', '', '['.repeat(MAX_PUSH_VALUES + 1), 'too_large', null],
     ['GET', '?since=yesterday', undefined, 'bad_request', 'since'],
     [
       'GET',

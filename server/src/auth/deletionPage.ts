@@ -29,6 +29,7 @@ const page = (heading: string, content: string): string => `<!doctype html>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${heading} · Red Pencil</title>
+<link rel="icon" href="data:,">
 <style>${STYLE}</style>
 <header>Red Pencil</header>
 <main><h1>${heading}</h1>${content}</main>
@@ -39,7 +40,8 @@ const form = (email: string = '', problem?: string): string =>
     'Delete your cloud account',
     `<p>This erases your account, the favorites, crossed-off ads and saved searches that it
       syncs, and the photos that you uploaded with it. It cannot be undone.</p>
-    <p>Your accounts and ads on the classifieds site are separate, and stay.</p>
+    <p>Your accounts and ads on the classifieds site are separate. They stay, but an ad may
+      lose those photos.</p>
     <form method="post">
       <label>E-mail address
         <input name="email" inputmode="email" autocomplete="username" autocapitalize="none"

@@ -3,6 +3,7 @@
 import { createHmac, createSecretKey, randomBytes } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import jwt from 'jsonwebtoken';
+import { LRUCache } from 'lru-cache';
 import type { CloudTokens } from '../../../contract/cloud';
 import type { ServerConfig } from '../config';
 import { sessionEnded } from '../refusal';
@@ -21,6 +22,8 @@ interface Claims {
   guest: boolean;
 }
 
+type SignedClaims = Claims & { exp: number };
+
 export interface Tokens {
   firstRefreshToken(): string;
   /** Always the same for one token, so a repeated or doubled refresh does no harm. */
@@ -35,6 +38,19 @@ export const createTokens = ({
   accessTokenSeconds,
 }: ServerConfig): Tokens => {
   const key = createSecretKey(tokenSecret, 'utf8');
+  // A device sends one token many times, so its signature is checked once.
+  const verified = new LRUCache<string, SignedClaims>({
+    max: 10_000,
+    memoMethod: token => {
+      try {
+        return jwt.verify(token, key, {
+          algorithms: ['HS256'],
+        }) as SignedClaims;
+      } catch {
+        throw sessionEnded();
+      }
+    },
+  });
   return {
     firstRefreshToken: () => randomBytes(32).toString('base64url'),
     successorOf: token =>
@@ -57,14 +73,11 @@ export const createTokens = ({
     callerOf: ({ headers }) => {
       const [, token = ''] =
         /^Bearer (.+)/i.exec(headers.authorization ?? '') ?? [];
-      try {
-        const { sub, sid, guest } = jwt.verify(token, key, {
-          algorithms: ['HS256'],
-        }) as Claims;
-        return { accountId: sub, sessionId: sid, isGuest: guest };
-      } catch {
+      const { sub, sid, guest, exp } = verified.memo(token);
+      if (exp * 1000 <= Date.now()) {
         throw sessionEnded();
       }
+      return { accountId: sub, sessionId: sid, isGuest: guest };
     },
   };
 };

@@ -10,23 +10,8 @@ const LATEST_CURSORS = `
   SELECT sessions.id, sync_cursor FROM sessions JOIN accounts ON accounts.id = account_id
   WHERE sessions.id = ANY($1)`;
 
-/** The page runs to the end of the last cursor value that starts inside both limits. */
-const PAGE = `
-  SELECT max(sync_cursor) AS cursor,
-    string_agg(body, ',') FILTER (WHERE collection = 'marks') AS marks,
-    string_agg(body, ',') FILTER (WHERE collection = 'searches') AS searches
-  FROM records
-  WHERE account_id = $1 AND sync_cursor > $2 AND sync_cursor <= (
-    SELECT max(sync_cursor) FROM (
-      SELECT sync_cursor, sum(bytes) OVER (ORDER BY sync_cursor ROWS UNBOUNDED PRECEDING) - bytes AS bytes_before
-      FROM (
-        SELECT sync_cursor, octet_length(body) AS bytes FROM records
-        WHERE account_id = $1 AND sync_cursor > $2
-        ORDER BY sync_cursor LIMIT ${PULL_PAGE_RECORDS}
-      ) ahead
-    ) measured
-    WHERE bytes_before < ${PULL_PAGE_BYTES}
-  )`;
+const PAGE =
+  'SELECT page_end AS cursor, marks, searches FROM read_records($1, $2, $3, $4)';
 
 interface Page {
   cursor: string | null;
@@ -57,7 +42,7 @@ export const createPostgresPull = (sequelize: Sequelize): SyncStore['pull'] => {
     const page =
       Number(latest) > after
         ? await sequelize.query<Page>(PAGE, {
-            bind: [accountId, after],
+            bind: [accountId, after, PULL_PAGE_RECORDS, PULL_PAGE_BYTES],
             type: QueryTypes.SELECT,
             plain: true,
           })

@@ -4,9 +4,8 @@
  * again on the condition that the stored copy is still the one they were merged with.
  */
 
-import { QueryTypes, type Sequelize } from 'sequelize';
+import type { Sequelize } from 'sequelize';
 import { serverEditStands } from '../../../contract/merge';
-import { sessionEnded } from '../refusal';
 import { COLLECTIONS, type SyncedRecord } from '../sync/collections';
 import {
   refusedForRoom,
@@ -16,55 +15,19 @@ import {
   type Change,
 } from '../sync/screening';
 import type { SyncStore } from '../sync/syncStore';
+import { createRecordWriter, type Write } from './recordWriter';
 
-interface Attempt {
+interface Attempt extends Write {
   sent: Change;
-  merged: Change;
-  /** The cursor of the stored copy that went into `merged`. */
-  mergedFrom: number | null;
-}
-
-interface Unwritten {
-  place: number;
-  storedCursor: number | null;
-  /** Null when the record lacked only room. */
-  storedJson: string | null;
 }
 
 export const createPostgresPush = (
   sequelize: Sequelize,
   quotaBytes: number,
 ): SyncStore['push'] => {
-  const write = async (
-    sessionId: string,
-    attempts: Attempt[],
-  ): Promise<Unwritten[]> => {
-    const rows = attempts.map(attempt => attempt.merged);
-    const result = await sequelize.query<{ unwritten: Unwritten[] | null }>(
-      'SELECT write_records($1, $2, $3, $4, $5, $6, $7, $8) AS unwritten',
-      {
-        bind: [
-          sessionId,
-          quotaBytes,
-          rows.map(row => row.collection),
-          rows.map(row => JSON.stringify(row.id)),
-          rows.map(row => Date.parse(row.record.updatedAt)),
-          rows.map(row => COLLECTIONS[row.collection].sighting(row.record)),
-          attempts.map(attempt => attempt.mergedFrom),
-          // Lines, because an array would have every quote escaped and unescaped.
-          rows.map(row => row.json).join('\n'),
-        ],
-        type: QueryTypes.SELECT,
-        plain: true,
-      },
-    );
-    if (!result?.unwritten) {
-      throw sessionEnded();
-    }
-    return result.unwritten;
-  };
+  const write = createRecordWriter(sequelize, quotaBytes);
 
-  return async ({ sessionId }, envelope) => {
+  return async (caller, envelope) => {
     const { changes, refused } = screenPush(envelope, Date.now());
     const standing = new Map<Change, SyncedRecord>();
     let attempts = changes.map<Attempt>(sent => ({
@@ -74,7 +37,7 @@ export const createPostgresPush = (
     }));
     do {
       const retries: Attempt[] = [];
-      for (const unwritten of await write(sessionId, attempts)) {
+      for (const unwritten of await write(caller, attempts)) {
         const { sent } = attempts[unwritten.place] as Attempt;
         if (unwritten.storedJson === null) {
           standing.delete(sent);

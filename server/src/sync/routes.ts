@@ -1,19 +1,12 @@
 /** GET and PUT /sync. */
 
-import { promisify } from 'node:util';
-import { json, Router, type Request, type Response } from 'express';
-import {
-  MAX_PUSH_BYTES,
-  MAX_PUSH_RECORDS,
-  pullQuerySchema,
-  pushEnvelopeSchema,
-} from '../../../contract/cloud';
+import { Router, type Request, type Response } from 'express';
+import { pullQuerySchema } from '../../../contract/cloud';
 import type { Caller, Tokens } from '../auth/tokens';
 import type { Rates } from '../rates/rates';
 import { checked, Refusal } from '../refusal';
+import { readPush } from './pushBody';
 import type { SyncStore } from './syncStore';
-
-const readBody = promisify(json({ limit: MAX_PUSH_BYTES }));
 
 const sendJson = (response: Response, text: string): void => {
   response
@@ -44,16 +37,7 @@ export const syncRoutes = (
     })
     .put('/sync', async (request, response) => {
       const caller = await admit(request);
-      await readBody(request, response);
-      const envelope = checked(pushEnvelopeSchema, request.body);
-      const { marks, searches } = envelope;
-      if (marks.length + searches.length > MAX_PUSH_RECORDS) {
-        throw new Refusal(
-          'too_large',
-          `Send at most ${MAX_PUSH_RECORDS} records at a time`,
-          marks.length < searches.length ? 'searches' : 'marks',
-        );
-      }
+      const envelope = await readPush(request, response);
       sendJson(response, JSON.stringify(await store.push(caller, envelope)));
     });
 };

@@ -14,10 +14,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 export const CHECKOUT = resolve(__dirname, '../../..');
 
-/** Inside the checkout, so that a build there finds its dependencies. */
+/** Inside the workspace, so that a build there finds its dependencies. */
 export const scratchFolder = () => {
-  mkdirSync(join(CHECKOUT, '.cache'), { recursive: true });
-  return mkdtempSync(join(CHECKOUT, '.cache/server-'));
+  mkdirSync(join(CHECKOUT, 'server/.cache'), { recursive: true });
+  return mkdtempSync(join(CHECKOUT, 'server/.cache/build-'));
 };
 
 export const buildServerInto = (folder: string) => {
@@ -33,7 +33,7 @@ export const spawnServer = async (
 ) => {
   const logFile = join(mkdtempSync(join(folder, 'log-')), 'log');
   const output = openSync(logFile, 'a');
-  const child = spawn(process.execPath, ['main.js'], {
+  const child = spawn(process.execPath, ['--enable-source-maps', 'main.js'], {
     cwd: folder,
     stdio: ['ignore', output, output],
     env: {
