@@ -21,7 +21,7 @@ export const SavedSearchScreen = ({
       <EmptyState
         icon={SearchX}
         title="This search is no longer here"
-        message="It was deleted, or it belongs to a cloud account that is not signed in."
+        message="It was deleted, is held beyond the free limit, or belongs to an account that has signed out."
         action={{ label: 'See saved searches', run: goBack }}
       />
     </Page>

@@ -67,6 +67,7 @@ export const SearchesScreen = (): ReactElement => {
         />
       ) : (
         <FlashList
+          masonry
           data={inUse}
           keyExtractor={search => search.id}
           numColumns={Math.max(1, Math.floor(width / textScale / COLUMN_WIDTH))}

@@ -12,13 +12,12 @@ import {
 import { useUnlocked } from '../../hooks/useUnlock';
 import { INTERVAL_CHOICES, stepQuietHours } from '../../rules/alerts/timing';
 import { FREE_TIER } from '../../rules/limits';
-import { countOf } from '../../rules/money';
 import { ChoiceChips, MenuRow, Rule, Section, SwitchRow } from '../common';
 import { TimeStepper } from './TimeStepper';
 
 const INTERVALS = INTERVAL_CHOICES.map(hours => ({
   value: hours,
-  label: countOf(hours, 'hour'),
+  label: `${hours} hr`,
 }));
 
 const QUIET_ENDS = [

@@ -38,7 +38,7 @@ export const CategorySheet = ({
     ...sectionsOf(categories ?? []).map(({ head, categories: beneath }) => ({
       label: head.name,
       choices: [
-        { value: head.code, label: `All of ${head.name}` },
+        { value: head.code, label: `All ${head.name.toLowerCase()}` },
         ...beneath.map(({ code, name }) => ({ value: code, label: name })),
       ],
     })),

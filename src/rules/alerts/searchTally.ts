@@ -40,6 +40,14 @@ export const unreadIn = (tally: SearchTally): UnreadAd[] => {
   return orderBy(distinct, ['postedMs'], ['desc']).slice(0, MAX_NEW_COUNT);
 };
 
+/** A site may list one ad in several regions, and the page prints it once. */
+export const wasRead = (tally: SearchTally, adId: string): boolean =>
+  Object.values(tally.regions).some(
+    ({ known, unread }) =>
+      known.some(([id]) => id === adId) &&
+      !unread.some(({ id }) => id === adId),
+  );
+
 export const regionsWhere = (
   tally: SearchTally,
   test: (region: RegionTally) => boolean,

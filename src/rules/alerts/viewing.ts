@@ -41,7 +41,10 @@ export const afterViewing = (
   let { lastSeenMs } = tally;
 
   const view = (region: RegionTally, regionId: string): RegionTally => {
-    const ads = viewing.ads.filter(ad => ad.regionId === regionId);
+    // An ad from a nearby region could have come with any region's answer.
+    const ads = viewing.ads.filter(
+      ad => ad.regionId === regionId || !(ad.regionId in tally.regions),
+    );
     const unprinted = region.unread.filter(ad => !printed.has(ad.id));
     if (!viewing.liveRegionIds.includes(regionId)) {
       return {

@@ -14,6 +14,7 @@ import {
   mapRegions,
   type SearchTally,
   unreadIn,
+  wasRead,
 } from '../../rules/alerts/searchTally';
 import { criteriaOf } from '../../rules/alerts/terms';
 import { hasElapsed } from '../../rules/alerts/timing';
@@ -69,10 +70,11 @@ export const createChecker = (
   const mustWait = (): boolean =>
     !hasElapsed(pace.get().waitMs, pace.get().toldToWaitAt, Date.now());
 
-  const appraisalOf = (search: SavedSearch): Appraisal => {
+  const appraisalOf = ({ search, tally }: Entry): Appraisal => {
     const verdictOn = hunting.judge(search);
     return {
-      isWanted: ad => !ad.removed && verdictOn(ad) === 'wanted',
+      isWanted: ad =>
+        !ad.removed && verdictOn(ad) === 'wanted' && !wasRead(tally, ad.id),
       headlineOf: ad => {
         const { title, price } = printAd(ad, settings.get().smartDisplay);
         return withDots(title, price);
@@ -95,14 +97,14 @@ export const createChecker = (
     };
     const enter = (
       outcome: Outcome,
-      change: (region: RegionTally) => RegionTally,
+      change: (region: RegionTally, tally: SearchTally) => RegionTally,
     ): Outcome => {
       if (!current()) {
         return 'put-off';
       }
       book.amend(search.id, tally =>
         mapRegions(tally, (each, id) =>
-          id === regionId ? change(each) : each,
+          id === regionId ? change(each, tally) : each,
         ),
       );
       return outcome;
@@ -121,8 +123,9 @@ export const createChecker = (
       const haul = await fetchHaul(search, asked, request =>
         site.search(regionId, request, deadline),
       );
-      return enter('answered', region => {
-        const next = afterCheck(region, haul, appraisalOf(search), Date.now());
+      return enter('answered', (region, tally) => {
+        const appraisal = appraisalOf({ search, tally });
+        const next = afterCheck(region, haul, appraisal, Date.now());
         // A reading since the request may have passed over ads that are not in this haul.
         return region.floor > Math.max(asked.floor, next.floor)
           ? { ...next, floor: region.floor }

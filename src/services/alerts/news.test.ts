@@ -221,6 +221,18 @@ test('a region that was down when the search was opened keeps its ads owed', asy
   expect(phone.tally().regions.portland.failed).toBe(false);
 });
 
+test('an ad listed in two regions counts once, and is read in both', async () => {
+  const regionIds = ['sfbay', 'sacramento'];
+  await phone.save({ regionIds });
+  regionIds.forEach(regionId => post({ id: 'first', regionId }));
+  await phone.wake();
+  post({ id: 'second' });
+  await phone.open();
+  post({ id: 'second', regionId: 'sacramento' });
+  await phone.wake();
+  expect([phone.told(), phone.badge()]).toEqual([['Hondas: 1 new'], 0]);
+});
+
 test('a search with no match yet announces its first, in any category', async () => {
   await phone.save({ name: 'Tuba', query: 'tuba', categoryCode: '' });
   post({ title: 'Tuba stand', categoryCode: 'furniture' });
