@@ -33,6 +33,18 @@ const forbid = (files, ...patterns) => ({
   },
 });
 
+const missingOnPhones = [
+  'Identifier[name=/^(structuredClone|TextDecoder|FinalizationRegistry|Buffer)$/]',
+  'MemberExpression[property.name=/^(toSorted|fromAsync|formatToParts|throwIfAborted|randomUUID|absoluteFillObject)$/]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'MemberExpression[object.name=/^(AbortSignal|URL)$/]',
+  'MemberExpression[object.name=/^(signal|deadline)$/][property.name="reason"]',
+].map(selector => ({
+  selector,
+  message: 'Phones lack this: see "What Hermes lacks" in docs/phone-build.md.',
+}));
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -63,6 +75,11 @@ module.exports = {
     {
       files: ['./index.js'],
       rules: { 'no-restricted-imports': ['error', { patterns: [noStandIns] }] },
+    },
+    {
+      files: ['App.tsx', 'src/**', 'contract/**'],
+      excludedFiles: tests,
+      rules: { 'no-restricted-syntax': ['error', ...missingOnPhones] },
     },
     forbid(shipped),
     forbid(['src/screens/**', 'src/components/**'], {

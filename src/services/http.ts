@@ -82,6 +82,8 @@ export const createHttp = (baseURL: string): Http => {
     timeout: REQUEST_TIMEOUT_MS,
     // A token must never follow a path to another host.
     allowAbsoluteUrls: false,
+    // React Native has one cookie jar, which would mix up two site accounts.
+    withCredentials: false,
     transitional: { clarifyTimeoutError: true },
   });
 
