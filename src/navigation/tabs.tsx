@@ -16,7 +16,6 @@ import { afterLoading } from './gates';
 const withPencil = { gestureEnabled: false };
 
 const paperStack = createNativeStackNavigator({
-  initialRouteName: 'FrontPage',
   screenOptions: { headerShown: false },
   screens: {
     FrontPage: { screen: FrontPageScreen, linking: '' },
@@ -30,7 +29,6 @@ const paperStack = createNativeStackNavigator({
 });
 
 const searchesStack = createNativeStackNavigator({
-  initialRouteName: 'SearchIndex',
   screenOptions: { headerShown: false },
   screenLayout: afterLoading,
   screens: {
@@ -47,13 +45,17 @@ export const tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   tabBar: props => <BottomBar {...props} />,
   screens: {
-    Paper: paperStack,
+    // A link opens its page on top of the tab's first one, so that Back has somewhere to go.
+    Paper: { screen: paperStack, linking: { initialRouteName: 'FrontPage' } },
     Favorites: {
       screen: FavoritesScreen,
       linking: 'favorites',
       layout: afterLoading,
     },
-    Searches: searchesStack,
+    Searches: {
+      screen: searchesStack,
+      linking: { initialRouteName: 'SearchIndex' },
+    },
     MyAds: { screen: MyAdsScreen, linking: 'my-ads', layout: afterLoading },
   },
 });

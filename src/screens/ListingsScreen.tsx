@@ -10,6 +10,8 @@ import React, { type ReactElement, useMemo } from 'react';
 import { EmptyState, Page, PageHead } from '../components/common';
 import { ClassifiedsPage } from '../components/listings/ClassifiedsPage';
 import { SaveSearchChip } from '../components/searches/SaveSearchChip';
+import { useNoteViewing } from '../hooks/searches/useNoteViewing';
+import { useSavedAs } from '../hooks/searches/useSavedSearches';
 import { useSetting } from '../hooks/useSettings';
 import {
   paramsOfTerms,
@@ -27,6 +29,8 @@ export const ListingsScreen = ({
     () => termsOfParams({ regions, category, q, filters }, ownRegionId),
     [category, filters, ownRegionId, q, regions],
   );
+  // Ads read here under a saved search's terms are not announced later.
+  const noteViewing = useNoteViewing(useSavedAs(terms));
 
   return terms ? (
     <ClassifiedsPage
@@ -34,6 +38,7 @@ export const ListingsScreen = ({
       onChangeTerms={changed =>
         navigation.dispatch(CommonActions.setParams(paramsOfTerms(changed)))
       }
+      onPrinted={noteViewing}
       saveChip={<SaveSearchChip terms={terms} />}
     />
   ) : (
