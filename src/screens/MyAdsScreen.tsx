@@ -1,10 +1,13 @@
 /** My Ads: each account's ads and drafts, or all of them together. */
 
-import { useNavigation } from '@react-navigation/native';
+import {
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { capitalize } from 'es-toolkit';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import React, { type ReactElement, useState } from 'react';
+import React, { type ReactElement, useEffect, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { SiteLoginSheet } from '../components/accounts/SiteLoginSheet';
 import {
@@ -35,11 +38,20 @@ import { AD_STATES, type AdState } from '../rules/posting/standing';
 
 const COLUMN_WIDTH = 380;
 
-export const MyAdsScreen = (): ReactElement => {
+export const MyAdsScreen = ({
+  route,
+}: StaticScreenProps<{ postedId?: string } | undefined>): ReactElement => {
   const navigation = useNavigation();
   const accounts = useSiteAccounts();
   const [chosenId, setChosenId] = useState<string | null>(null);
   const [state, setState] = useState<AdState | null>(null);
+  // No filter may hide an ad that has just been posted.
+  useEffect(() => {
+    if (route.params?.postedId) {
+      setChosenId(null);
+      setState(null);
+    }
+  }, [route.params?.postedId]);
   const chosen =
     accounts.length > 1
       ? accounts.find(({ id }) => id === chosenId)

@@ -93,3 +93,8 @@ export const plainPhoto = (width: number, height = 100) =>
 
 export const fetchPhoto = async (url: string) =>
   sharp(await (await fetch(url)).arrayBuffer());
+
+export const widthsAt = (urls: string[]) =>
+  Promise.all(
+    urls.map(async url => (await (await fetchPhoto(url)).metadata()).width),
+  );

@@ -59,7 +59,7 @@ export const AdEntry = memo(
       >
         {isDue(ad, now) && control('Renew', actions.renew)}
         {ad.state === 'active' && control('View', actions.view)}
-        {hasEnded(ad) && control('Post again', actions.open)}
+        {control(hasEnded(ad) ? 'Post again' : 'Edit', actions.open)}
         {ad.state !== 'deleted' && control('Delete', actions.takeDown, true)}
       </Entry>
     );

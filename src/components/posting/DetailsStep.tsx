@@ -54,6 +54,7 @@ export const DetailsStep = ({
 
   return (
     <>
+      <SectionHead title={category.name} />
       {findable(
         'title',
         <FormTextField

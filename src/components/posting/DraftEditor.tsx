@@ -2,12 +2,13 @@
 
 import X from 'lucide-react-native/icons/x';
 import React, { type ReactElement, useCallback, useRef } from 'react';
-import { type ScrollView, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
 import { useEditor } from '../../hooks/selling/useEditor';
 import type { DraftOutline } from '../../hooks/selling/useOpenDraft';
 import { usePoster } from '../../hooks/selling/usePoster';
 import { useRegions } from '../../hooks/useRegions';
+import { useWindowShape } from '../../hooks/useWindowShape';
 import { USUAL_CURRENCY } from '../../rules/posting/standing';
 import type { Confirmation } from '../../services/posting/submission';
 import { AccountChoiceSheet } from '../accounts/AccountChoiceSheet';
@@ -46,22 +47,25 @@ export const DraftEditor = ({
     useRegions().regionOf(draft.regionId)?.currency ?? USUAL_CURRENCY;
 
   const body = useRef<ScrollView>(null);
-  const top = useRef<View>(null);
-  const scrollTo = useCallback(
-    (field: View) =>
-      top.current?.measureInWindow((_left, origin) =>
-        field.measureInWindow((_x, y) =>
-          body.current?.scrollTo({
-            y: y - origin - 3 * space.xxl,
-            animated: false,
-          }),
-        ),
-      ),
-    [],
-  );
+  const sheet = useRef<View>(null);
+  const scrollTo = useCallback((field: View) => {
+    if (sheet.current) {
+      field.measureLayout(sheet.current, (_x, y) =>
+        body.current?.scrollTo({
+          y: Math.max(0, y - space.xxl),
+          animated: false,
+        }),
+      );
+    }
+  }, []);
+
+  // On its side, a phone has no room for a bar between the field and the keyboard.
+  const { short } = useWindowShape();
+  const pinned = category !== null && !(short && step === 'Details');
+  const onward = <Button label="Continue" onPress={editor.goOn} />;
 
   return (
-    <Page pinnedBar={category !== null}>
+    <Page pinnedBar={pinned}>
       <PageHead title={draft.adId ? 'Edit ad' : 'Post an ad'}>
         {draft.saved && (
           <Type as="smallAside" tone="faded">
@@ -76,44 +80,47 @@ export const DraftEditor = ({
         />
       </PageHead>
       <PageBody key={step} ref={body}>
-        <View ref={top} collapsable={false}>
-          <StepTrail
-            current={step}
-            onStep={category && !sending ? editor.goTo : undefined}
-          />
-          <PostingAs poster={poster} disabled={sending} />
-          <OfflineStamp />
+        <View ref={sheet} collapsable={false} style={styles.sheet}>
+          <View>
+            <StepTrail
+              current={step}
+              onStep={category && !sending ? editor.goTo : undefined}
+            />
+            <PostingAs poster={poster} disabled={sending} />
+            <OfflineStamp />
+          </View>
+          {editor.objection && <Notice message={editor.objection} />}
+          {step === 'Category' && (
+            <CategoryStep regionId={draft.regionId} editor={editor} />
+          )}
+          {step === 'Details' && category && (
+            <DetailsStep
+              form={editor.form}
+              sought={editor.sought}
+              category={category}
+              currency={currency}
+              scrollTo={scrollTo}
+            />
+          )}
+          {step === 'Photos' && <PhotosStep draftId={draft.id} />}
+          {step === 'Proof' && category && wording && (
+            <ProofStep
+              draft={draft}
+              editor={editor}
+              category={category}
+              wording={wording}
+              currency={currency}
+            />
+          )}
+          {category && !pinned && onward}
         </View>
-        {editor.objection && <Notice message={editor.objection} />}
-        {step === 'Category' && (
-          <CategoryStep regionId={draft.regionId} editor={editor} />
-        )}
-        {step === 'Details' && category && (
-          <DetailsStep
-            form={editor.form}
-            sought={editor.sought}
-            category={category}
-            currency={currency}
-            scrollTo={scrollTo}
-          />
-        )}
-        {step === 'Photos' && <PhotosStep draftId={draft.id} />}
-        {step === 'Proof' && category && wording && (
-          <ProofStep
-            draft={draft}
-            editor={editor}
-            category={category}
-            wording={wording}
-            currency={currency}
-          />
-        )}
       </PageBody>
-      {category && (
+      {pinned && (
         <PinnedBar>
           {step === 'Proof' ? (
             <SendControls draft={draft} editor={editor} poster={poster} />
           ) : (
-            <Button label="Continue" onPress={editor.goOn} />
+            onward
           )}
         </PinnedBar>
       )}
@@ -121,3 +128,5 @@ export const DraftEditor = ({
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ sheet: { gap: space.md } });

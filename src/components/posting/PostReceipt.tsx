@@ -38,8 +38,8 @@ export const PostReceipt = ({
     ? 'Your changes are in'
     : goodNews ?? 'The site has your ad';
   useAnnouncement(headline);
-  const leaveFor = (screen: string): void =>
-    navigation.dispatch(StackActions.popTo('Tabs', { screen }));
+  const leaveFor = (screen: string, params?: object): void =>
+    navigation.dispatch(StackActions.popTo('Tabs', { screen, params }));
 
   return (
     <Page>
@@ -76,7 +76,10 @@ export const PostReceipt = ({
           <Rule weight="single" />
         </View>
         <View style={styles.onward}>
-          <Button label="See it in My Ads" onPress={() => leaveFor('MyAds')} />
+          <Button
+            label="See it in My Ads"
+            onPress={() => leaveFor('MyAds', edited ? {} : { postedId: ad.id })}
+          />
           <Button
             look="outlined"
             label="Post another ad"

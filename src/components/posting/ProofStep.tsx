@@ -85,7 +85,10 @@ export const ProofStep = ({
         </Type>
       </ProofBox>
       <ProofBox title="The ad in full" {...pencilTo('Details')}>
-        <Type as="title">{withDots(wording.title, printed.price)}</Type>
+        <View>
+          <Type as="title">{wording.title}</Type>
+          {printed.price !== null && <Type as="title">{printed.price}</Type>}
+        </View>
         <Type>{wording.body}</Type>
         <View>
           {proof.attributes.map(({ label, value }) => (

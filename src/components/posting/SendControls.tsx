@@ -1,12 +1,15 @@
 /** The button that sends the proof, and whatever stands in its way. */
 
 import React, { type ReactElement, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { useArmed } from '../../hooks/selling/useArmed';
 import { useDraftPhotos } from '../../hooks/selling/useDraftPhotos';
 import type { Editor } from '../../hooks/selling/useEditor';
 import type { DraftOutline } from '../../hooks/selling/useOpenDraft';
 import type { Poster } from '../../hooks/selling/usePoster';
 import { useTerms } from '../../hooks/selling/useTerms';
 import { useOnline } from '../../hooks/useOnline';
+import { useWindowShape } from '../../hooks/useWindowShape';
 import { Button, ButtonRow, Notice, Sheet, Type } from '../common';
 import { UploadNotice } from './UploadNotice';
 
@@ -22,6 +25,8 @@ export const SendControls = ({
   poster,
 }: SendControlsProps): ReactElement => {
   const online = useOnline();
+  const armed = useArmed();
+  const { height } = useWindowShape();
   const terms = useTerms();
   const photoControls = useDraftPhotos(draft.id);
   const [askingTerms, setAskingTerms] = useState(false);
@@ -47,25 +52,28 @@ export const SendControls = ({
 
   return (
     <>
-      {!online && (
-        <Notice
-          tone="warning"
-          message="You are offline. Send it when you are connected again."
-        />
-      )}
-      {online && editor.failure && <Notice message={editor.failure} />}
-      {editor.sending && rechecking && (
-        <Notice
-          tone="primary"
-          message="First checking whether the site has it already. This can take half a minute."
-        />
-      )}
-      <UploadNotice controls={photoControls} />
+      <ScrollView style={{ maxHeight: height / 3 }}>
+        {' '}
+        {!online && (
+          <Notice
+            tone="warning"
+            message="You are offline. Send it when you are connected again."
+          />
+        )}
+        {online && editor.failure && <Notice message={editor.failure} />}
+        {editor.sending && rechecking && (
+          <Notice
+            tone="primary"
+            message="First checking whether the site has it already. This can take half a minute."
+          />
+        )}
+        <UploadNotice controls={photoControls} />
+      </ScrollView>
       {poster.account ? (
         <Button
           label={label()}
           busy={editor.sending}
-          disabled={!online || photoControls.failures.length > 0}
+          disabled={!armed || !online || photoControls.failures.length > 0}
           onPress={terms.outstanding ? () => setAskingTerms(true) : send}
         />
       ) : (

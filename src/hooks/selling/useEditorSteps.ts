@@ -31,7 +31,11 @@ export const useEditorSteps = (
   const show = (next: EditorStep): void =>
     setPlace(place => ({
       step: next,
-      behind: takeWhile([...place.behind, place.step], each => each !== next),
+      // Back never leads to the proof, which is only reached through a check.
+      behind: takeWhile(
+        [...place.behind, place.step],
+        each => each !== next && each !== 'Proof',
+      ),
     }));
 
   const previous = behind[behind.length - 1];

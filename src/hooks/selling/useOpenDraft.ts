@@ -27,7 +27,11 @@ export type DraftOutline = Pick<DraftPost, (typeof OUTLINE)[number]> & {
 export const useOpenDraft = (
   givenId: string | undefined,
 ): DraftOutline | null => {
-  const { drafts } = useServices().selling;
+  const {
+    disk,
+    selling: { drafts },
+  } = useServices();
+  const writeFailed = useStore(disk.health, health => health.writeFailed);
   const [id] = useState(() => givenId ?? uuid());
   useLayoutEffect(() => drafts.open(id), [drafts, id]);
   return useLastPresent(
@@ -36,7 +40,10 @@ export const useOpenDraft = (
       useShallow(({ records }) => {
         const draft = records.get(id);
         return draft
-          ? { ...pick(draft, OUTLINE), saved: isWorthKeeping(draft) }
+          ? {
+              ...pick(draft, OUTLINE),
+              saved: isWorthKeeping(draft) && !writeFailed,
+            }
           : null;
       }),
     ),

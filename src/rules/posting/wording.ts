@@ -17,6 +17,9 @@ import {
 import { countOf, formatCount } from '../money';
 import { typedNumberSchema } from '../typedNumber';
 
+/** Neither space nor one of the zero-width characters that pasting brings along. */
+const SOME_INK = /[^\s\u200b-\u200f\u2060]/;
+
 const typedAttributesSchema = z.record(
   z.string(),
   z.union([z.string(), z.boolean()]).optional(),
@@ -132,12 +135,15 @@ export const wordingSchemaFor = (
   category: Category | null,
 ): z.ZodType<Wording, TypedWording> =>
   z.object({
-    title: textOfAtMost(MAX_TITLE_LENGTH).min(1, 'Give the ad a title'),
+    title: textOfAtMost(MAX_TITLE_LENGTH).regex(
+      SOME_INK,
+      'Give the ad a title',
+    ),
     price:
       category?.hasPrice === false
         ? z.string().transform(() => null)
         : priceSchema,
-    body: textOfAtMost(MAX_BODY_LENGTH).min(1, 'Write a description'),
+    body: textOfAtMost(MAX_BODY_LENGTH).regex(SOME_INK, 'Write a description'),
     locationText: textOfAtMost(MAX_FILTER_TEXT_LENGTH),
     attributes: attributesSchema(category?.filterSchema ?? []),
   });
