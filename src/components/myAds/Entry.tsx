@@ -4,11 +4,10 @@ import { compact } from 'es-toolkit';
 import React, { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { space } from '../../config/theme';
-import type { PhotoSource } from '../../hooks/selling/useDraftPhotoAddress';
 import { makeStyles } from '../../hooks/useEdition';
 import type { AdState } from '../../rules/posting/standing';
 import { Touchable, Type } from '../common';
-import { Thumbnail } from '../posting/Thumbnail';
+import { type PhotoSource, Thumbnail } from '../posting/Thumbnail';
 import { StateStamp } from './StateStamp';
 
 const PHOTO_EDGE = 97;
