@@ -19,7 +19,7 @@ const CAUSES: Record<SyncFailure, string> = {
   refused: 'The cloud is having trouble.',
   malformed: 'The cloud’s answer could not be read.',
   cancelled: 'Sync was interrupted.',
-  storage: 'This device’s storage could not be used.',
+  device: 'Something went wrong on this device.',
 };
 
 const refusalLine = ([first, ...others]: CloudStatus['refused']):

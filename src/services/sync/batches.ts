@@ -23,27 +23,29 @@ export const asBatch = (records: SyncedRecord[]): RecordBatch => ({
   searches: records.filter((record): record is SavedSearch => !isMark(record)),
 });
 
-export const packBatches = (
+/** Lazy, since measuring a long queue at once would hold up the screen. */
+export function* packBatches(
   records: SyncedRecord[],
-): { batches: SyncedRecord[][]; oversized: SyncedRecord[] } => {
-  const batches: SyncedRecord[][] = [];
-  const oversized: SyncedRecord[] = [];
-  let open: SyncedRecord[] = [];
-  let room = 0;
+  onOversized: (record: SyncedRecord) => void,
+): Generator<SyncedRecord[]> {
+  let batch: SyncedRecord[] = [];
+  let room = BATCH_LENGTH;
 
   for (const record of records) {
     const { length } = JSON.stringify(record);
     if (length > MAX_RECORD_LENGTH) {
-      oversized.push(record);
+      onOversized(record);
       continue;
     }
-    if (length > room || open.length === MAX_PUSH_RECORDS) {
-      open = [];
+    if (length > room || batch.length === MAX_PUSH_RECORDS) {
+      yield batch;
+      batch = [];
       room = BATCH_LENGTH;
-      batches.push(open);
     }
-    open.push(record);
+    batch.push(record);
     room -= length;
   }
-  return { batches, oversized };
-};
+  if (batch.length > 0) {
+    yield batch;
+  }
+}

@@ -1,7 +1,9 @@
 /** One round with the server: send what is waiting, then fetch what changed. */
 
+import { chunk } from 'es-toolkit';
 import type { RecordBatch } from '../../../contract/cloud';
 import { keepDeviceFields } from '../../../contract/merge';
+import type { Disk } from '../../stores/disk';
 import type { Replica } from '../../stores/library';
 import type { CloudApi } from '../cloud/api';
 import type { Authorized } from '../cloud/session';
@@ -18,9 +20,13 @@ interface Round {
   api: CloudApi;
   authorized: Authorized;
   replica: Replica;
+  disk: Disk;
   /** Aborts when another account's library is opened. */
   signal: AbortSignal;
 }
+
+/** Few enough that merging and storing them does not hold up a frame for long. */
+const RECORDS_PER_SLICE = 200;
 
 const TOO_LARGE = 'It is too large to sync.';
 
@@ -33,11 +39,12 @@ export const exchange = async ({
   api,
   authorized,
   replica,
+  disk,
   signal,
 }: Round): Promise<RefusedChange[]> => {
   const refused = new Map<SyncedRecord, string>();
 
-  /** Called in the tick that applies a reply, so that none reaches another account's library. */
+  /** Called after each wait, so that nothing passes between two accounts. */
   const assertSameOwner = (): void => {
     if (signal.aborted) {
       throw new RequestFailure('cancelled');
@@ -57,15 +64,18 @@ export const exchange = async ({
       }
     }
     const accepted = records.filter(record => !refused.has(record));
-    replica.applyPush(asBatch(accepted), reply);
+    replica.correctClock(reply.serverTime);
+    replica.acknowledge(asBatch(accepted));
+    replica.absorb(reply);
   };
 
   const push = async (): Promise<void> => {
+    assertSameOwner();
     const { marks, searches } = replica.outbox();
-    const { batches, oversized } = packBatches(
+    const batches = packBatches(
       [...searches, ...marks].filter(record => !refused.has(record)),
+      record => refused.set(record, TOO_LARGE),
     );
-    oversized.forEach(record => refused.set(record, TOO_LARGE));
     for (const batch of batches) {
       await pushBatch(batch);
     }
@@ -78,7 +88,16 @@ export const exchange = async ({
         api.pull(token, cursor, { signal }),
       );
       assertSameOwner();
-      replica.applyPull(page);
+      replica.correctClock(page.serverTime);
+      for (const slice of chunk(
+        [...page.searches, ...page.marks],
+        RECORDS_PER_SLICE,
+      )) {
+        replica.absorb(asBatch(slice));
+        await disk.flush();
+        assertSameOwner();
+      }
+      replica.advance(page);
       hasMore = page.hasMore;
     }
   };

@@ -14,7 +14,7 @@ import { exchange, type RefusedChange } from './exchange';
 /** Lets the ring be drawn first, and gathers a run of marks into one request. */
 const CHANGE_DELAY_MS = 500;
 
-export type SyncFailure = FailureKind | 'storage';
+export type SyncFailure = FailureKind | 'device';
 
 export interface SyncActivity {
   syncing: boolean;
@@ -82,14 +82,20 @@ export const createSync = ({
 
     activity.setState({ syncing: true });
     try {
-      const refused = await exchange({ api, authorized, replica, signal });
+      const refused = await exchange({
+        api,
+        authorized,
+        replica,
+        disk,
+        signal,
+      });
       // A background task may be ended as soon as this round is over.
       await disk.flush();
       failures = 0;
       report({ failure: null, refused });
     } catch (error) {
       const canRetry = !signal.aborted && !hasStatus(error, 401);
-      const kind = error instanceof RequestFailure ? error.kind : 'storage';
+      const kind = error instanceof RequestFailure ? error.kind : 'device';
       report({ failure: canRetry ? kind : null });
       if (canRetry) {
         failures += 1;

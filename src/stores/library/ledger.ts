@@ -85,12 +85,15 @@ export const createLedger = <T extends { deleted: boolean }>(
   };
 
   const prepare: Ledger<T>['prepare'] = async accountId => {
-    const [rows, unowned] = await Promise.all([
+    // Joined rows are erased after their copies are written, so a launch may find some left.
+    const mayFindStrays = accountId !== null && records.size === 0;
+    const [rows, strays] = await Promise.all([
       disk.readAll(prefixOf(accountId), rowSchema),
-      accountId === null ? null : disk.readAll(prefixOf(null), rowSchema),
+      mayFindStrays ? disk.readAll(prefixOf(null), rowSchema) : null,
     ]);
     return retime => {
-      const joining = unowned && owner === null ? [...records.values()] : [];
+      const isSignIn = owner === null && accountId !== null;
+      const joining = isSignIn ? [...records.values()] : [];
       owner = accountId;
       records.clear();
       queue.clear();
@@ -101,8 +104,7 @@ export const createLedger = <T extends { deleted: boolean }>(
         const own = records.get(idOf(record));
         keep(kind.merge(own, kind.retimed(record, retime)), true);
       }
-      // Rows are erased after their copies are written, so a crash may have left some.
-      for (const id of [...joining.map(idOf), ...(unowned?.keys() ?? [])]) {
+      for (const id of [...joining.map(idOf), ...(strays?.keys() ?? [])]) {
         disk.erase(prefixOf(null) + id);
       }
       announce([...records.values()], true);

@@ -82,8 +82,10 @@ export const createMarkIndex = (
       store.setState({ byId });
       return;
     }
-    const kept = whole ? [] : ranked.filter(({ mark }) => !outdated.has(mark));
-    ranked = rank(kept, circled);
+    if (outdated.size > 0) {
+      ranked = ranked.filter(({ mark }) => !outdated.has(mark));
+    }
+    ranked = rank(whole ? [] : ranked, circled);
     store.setState({ byId, ...withinLimit() });
   });
 

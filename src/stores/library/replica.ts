@@ -3,11 +3,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ListingMark, SavedSearch } from '../../../contract';
-import type {
-  PullReply,
-  PushReply,
-  RecordBatch,
-} from '../../../contract/cloud';
+import type { PullReply, RecordBatch } from '../../../contract/cloud';
 import type { Disk } from '../disk';
 import type { Clock } from './clock';
 import { createLedger, shelfOf, type Ledger } from './ledger';
@@ -41,8 +37,12 @@ export interface Replica {
   /** Closes the account's library and deletes it from the device. */
   discard(): Promise<void>;
   outbox(): RecordBatch;
-  applyPush(accepted: RecordBatch, reply: PushReply): void;
-  applyPull(page: PullReply): void;
+  acknowledge(accepted: RecordBatch): void;
+  /** Merges in the server's copies. */
+  absorb(copies: RecordBatch): void;
+  /** Moves past a page, once all of it is absorbed. */
+  advance(page: Pick<PullReply, 'cursor' | 'hasMore'>): void;
+  correctClock(serverTime: string): void;
 }
 
 interface ReplicaParts {
@@ -101,12 +101,6 @@ export const createReplica = (
     }
   };
 
-  const absorb = (reply: PushReply | PullReply): void => {
-    clock.correct(clock.errorAgainst(reply.serverTime));
-    marks.absorb(reply.marks);
-    searches.absorb(reply.searches);
-  };
-
   const replica: Replica = {
     store,
     open: async (owner, serverTime) => {
@@ -126,13 +120,18 @@ export const createReplica = (
         searches.erase();
       }),
     outbox: () => ({ marks: marks.queued(), searches: searches.queued() }),
-    applyPush: (accepted, reply) => {
+    acknowledge: accepted => {
       marks.acknowledge(accepted.marks);
       searches.acknowledge(accepted.searches);
-      absorb(reply);
       publish();
     },
-    applyPull: page => {
+    absorb: copies => {
+      marks.absorb(copies.marks);
+      searches.absorb(copies.searches);
+      publish();
+    },
+    correctClock: serverTime => clock.correct(clock.errorAgainst(serverTime)),
+    advance: page => {
       const { owner, lastSyncedAt } = store.getState();
       const progress: Progress = {
         cursor: page.cursor,
@@ -140,7 +139,6 @@ export const createReplica = (
           ? lastSyncedAt
           : new Date(deviceTime()).toISOString(),
       };
-      absorb(page);
       disk.write(progressKey(owner), progress);
       publish(progress);
     },
