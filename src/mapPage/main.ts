@@ -35,7 +35,18 @@ const hear = (message: MessageToPage): void => {
   }
 };
 
+/** A web view can load before it is laid out, and the opening zoom depends on its size. */
+const announceWhenSized = (): void =>
+  innerWidth > 0 && innerHeight > 0
+    ? tell({ type: 'ready' })
+    : window.addEventListener('resize', announceWhenSized, { once: true });
+
+const giveUp = (failure: Event): void => {
+  failure.preventDefault();
+  tell({ type: 'failed' });
+};
+
 window.addEventListener('message', event => hear(JSON.parse(event.data)));
-window.addEventListener('error', () => tell({ type: 'failed' }));
-window.addEventListener('unhandledrejection', () => tell({ type: 'failed' }));
-window.addEventListener('load', () => tell({ type: 'ready' }));
+window.addEventListener('error', giveUp);
+window.addEventListener('unhandledrejection', giveUp);
+window.addEventListener('load', announceWhenSized);

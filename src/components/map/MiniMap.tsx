@@ -20,7 +20,7 @@ export const MiniMap = ({ listing }: { listing: Listing }): ReactElement => {
       <SectionHead title="Whereabouts" />
       {pin ? (
         <Touchable
-          aria-label={`Open map, ${place}`}
+          aria-label={`${place}. Open map`}
           onPress={() => navigation.navigate('Map', { listingId: listing.id })}
         >
           <MapPreview pin={pin} />

@@ -17,6 +17,7 @@ import { useWindowShape } from '../../hooks/useWindowShape';
 import { Gutter, PageHead } from '../common';
 import { Filmstrip } from './Filmstrip';
 import { GalleryCaption } from './GalleryCaption';
+import { LookButtons } from './LookButtons';
 import { Thumbnails } from './Thumbnails';
 import { ZoomButtons } from './ZoomButtons';
 
@@ -42,13 +43,16 @@ export const Gallery = ({
       <PageHead title={paging.counter}>
         <ZoomButtons {...zoom.steps} />
       </PageHead>
-      <GestureDetector gesture={gestures}>
-        <View collapsable={false} onLayout={onLayout} style={styles.stage}>
-          <Animated.View style={[StyleSheet.absoluteFill, zoom.style]}>
-            <Filmstrip paging={paging} shownIn="gallery" />
-          </Animated.View>
-        </View>
-      </GestureDetector>
+      <View style={styles.stage}>
+        <GestureDetector gesture={gestures}>
+          <View collapsable={false} onLayout={onLayout} style={styles.stage}>
+            <Animated.View style={[StyleSheet.absoluteFill, zoom.style]}>
+              <Filmstrip paging={paging} shownIn="gallery" />
+            </Animated.View>
+          </View>
+        </GestureDetector>
+        {zoom.steps.canZoomOut && <LookButtons look={zoom.look} />}
+      </View>
       {!short && (
         <Gutter style={styles.thumbnails}>
           <Thumbnails paging={paging} />

@@ -10,6 +10,7 @@ import { useFrame } from '../../hooks/pictures/useFrame';
 import { usePhotoPaging } from '../../hooks/pictures/usePhotoPaging';
 import { usePhotoSwipe } from '../../hooks/pictures/usePhotoSwipe';
 import { makeStyles } from '../../hooks/useEdition';
+import { useWindowShape } from '../../hooks/useWindowShape';
 import { Touchable, Type } from '../common';
 import { Filmstrip } from './Filmstrip';
 import { Thumbnails } from './Thumbnails';
@@ -21,6 +22,7 @@ export const PhotoPager = ({
 }): ReactElement | null => {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { short } = useWindowShape();
   const { frame, onLayout } = useFrame();
   const paging = usePhotoPaging(listing.imageUrls, 0);
   const swipe = usePhotoSwipe(paging, frame, true);
@@ -34,7 +36,11 @@ export const PhotoPager = ({
   return listing.imageUrls.length === 0 ? null : (
     <View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View collapsable={false} onLayout={onLayout} style={styles.plate}>
+        <View
+          collapsable={false}
+          onLayout={onLayout}
+          style={[styles.plate, short && styles.low]}
+        >
           <Touchable
             aria-label={`Enlarge photo ${paging.counter}`}
             onPress={enlarge}
@@ -62,6 +68,7 @@ const useStyles = makeStyles(colors => ({
     borderColor: colors.reversed,
     backgroundColor: colors.wash,
   },
+  low: { aspectRatio: 2 },
   counter: {
     position: 'absolute',
     right: 0,

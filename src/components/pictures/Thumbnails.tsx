@@ -1,7 +1,8 @@
 /** A row of small photos that turns to the one tapped, and follows the one in view. */
 
-import React, { type ReactElement, useEffect, useRef } from 'react';
+import React, { type ReactElement, useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { space } from '../../config/theme';
 import type { PhotoPaging } from '../../hooks/pictures/usePhotoPaging';
 import { makeStyles } from '../../hooks/useEdition';
@@ -18,9 +19,14 @@ export const Thumbnails = ({
 }): ReactElement | null => {
   const styles = useStyles();
   const row = useRef<FlatList<string>>(null);
-  const follow = (): void =>
-    row.current?.scrollToIndex({ index, viewPosition: 0.5 });
-  useEffect(follow, [index]);
+  const animated = !useReducedMotion();
+  const [width, setWidth] = useState(0);
+  useEffect(() => {
+    if (width > 0) {
+      const offset = Math.max(0, PITCH * index - (width - SIDE) / 2);
+      row.current?.scrollToOffset({ offset, animated });
+    }
+  }, [animated, index, width]);
 
   return urls.length < 2 ? null : (
     <FlatList
@@ -35,7 +41,7 @@ export const Thumbnails = ({
         length: PITCH,
         offset: PITCH * place,
       })}
-      onLayout={follow}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.row}
       renderItem={({ item, index: place }) => (
         <Touchable

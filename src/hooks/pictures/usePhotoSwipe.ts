@@ -27,9 +27,10 @@ export const usePhotoSwipe = (
       position.set(clamp(index - translationX / width, 0, last));
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
-      const carried = (translationX + velocityX * COAST_SECONDS) / width;
-      const turns = !canceled && Math.abs(carried) > ENOUGH;
-      scheduleOnRN(turnTo, turns ? index - Math.sign(carried) : index);
+      const way = Math.sign(translationX);
+      const coast = Math.max(0, way * velocityX) * COAST_SECONDS;
+      const turns = !canceled && way * translationX + coast > ENOUGH * width;
+      scheduleOnRN(turnTo, turns ? index - way : index);
     },
   });
 };

@@ -41,6 +41,8 @@ export interface PhotoZoom {
   gestures: [PinchGesture, PanGesture, TapGesture];
   steps: ZoomSteps;
   style: MovingStyle;
+  /** Looks a step to one side: each is -1, 0 or 1. */
+  look(across: number, down: number): void;
 }
 
 export const usePhotoZoom = (
@@ -99,6 +101,15 @@ export const usePhotoZoom = (
       canZoomOut: settledScale > 1,
       zoomIn: () => glideTo(settledScale * STEP, middle),
       zoomOut: () => glideTo(settledScale / STEP, middle),
+    },
+    look: (across, down) => {
+      const { x, y } = view.get();
+      const next = {
+        scale: settledScale,
+        x: x - across * middle.x,
+        y: y - down * middle.y,
+      };
+      view.set(withTiming(keptInFrame(next, frame, aspect), GLIDE));
     },
     style: useAnimatedStyle<ViewStyle>(() => {
       // Rotation changes the frame under a zoomed photo.
