@@ -27,7 +27,7 @@ export const stockOneAd = (site: StandInSite, ad: Partial<Listing> = {}) =>
 export const slide = (reader: Reader, from: number, to: number, y = 360) =>
   reader.finger.draw([
     ...line({ x: from, y }, { x: to, y }),
-    ...line({ x: to, y }, { x: to + 1, y }),
+    ...line({ x: to, y }, { x: to + Math.sign(to - from), y }),
   ]);
 
 /** The map on the screen in front. */

@@ -4,6 +4,7 @@ import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
+  useCompetingGestures,
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -35,7 +36,11 @@ export const Gallery = ({
   const paging = usePhotoPaging(listing.imageUrls, firstIndex);
   const zoom = usePhotoZoom(paging, frame);
   const swipe = usePhotoSwipe(paging, frame, !zoom.steps.canZoomOut);
-  const gestures = useSimultaneousGestures(swipe, ...zoom.gestures);
+  // Competing, or two quick pinches would count as a double tap.
+  const gestures = useCompetingGestures(
+    useSimultaneousGestures(swipe, zoom.pinch, zoom.drag),
+    zoom.doubleTap,
+  );
   useAnnouncement(`Photo ${paging.counter}`);
 
   return (

@@ -38,7 +38,9 @@ export interface ZoomSteps {
 }
 
 export interface PhotoZoom {
-  gestures: [PinchGesture, PanGesture, TapGesture];
+  pinch: PinchGesture;
+  drag: PanGesture;
+  doubleTap: TapGesture;
   steps: ZoomSteps;
   style: MovingStyle;
   /** Looks a step to one side: each is -1, 0 or 1. */
@@ -95,7 +97,9 @@ export const usePhotoZoom = (
   });
 
   return {
-    gestures: [pinch, drag, doubleTap],
+    pinch,
+    drag,
+    doubleTap,
     steps: {
       canZoomIn: settledScale < MOST_ZOOM,
       canZoomOut: settledScale > 1,
