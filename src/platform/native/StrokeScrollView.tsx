@@ -1,7 +1,7 @@
 /** Reports strokes from a pan that runs beside the scroll view's own gesture. */
 
 import React, { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   RefreshControl,
@@ -38,6 +38,16 @@ export const StrokeScrollView = ({
     onFinalize: event => (event.canceled ? strokes.cancel() : strokes.end()),
   });
 
+  const pull = (
+    <RefreshControl
+      refreshing={false}
+      {...refreshControl?.props}
+      // On Android the downstroke of a drawing would pull it even while locked.
+      enabled={Boolean(refreshControl) && scrollView.scrollEnabled}
+      simultaneousWith={pan}
+    />
+  );
+
   return (
     <GestureDetector gesture={pan}>
       {/* The pan is measured against this view, which does not scroll. */}
@@ -45,15 +55,11 @@ export const StrokeScrollView = ({
         <ScrollView
           {...scrollView}
           simultaneousWith={pan}
+          // Android's edge stretch would stay stretched if the lock came during it.
+          overScrollMode="never"
+          // Android mounts a scroll view afresh when its control comes or goes, as it does offline.
           refreshControl={
-            refreshControl && (
-              <RefreshControl
-                {...refreshControl.props}
-                // On Android the downstroke of a drawing would pull it even while locked.
-                enabled={scrollView.scrollEnabled}
-                simultaneousWith={pan}
-              />
-            )
+            refreshControl || Platform.OS === 'android' ? pull : undefined
           }
         />
       </View>

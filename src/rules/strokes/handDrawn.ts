@@ -74,10 +74,9 @@ const ringBy = (hand: number): Point[] => {
     const edge =
       (Math.abs(cos) ** RING_SQUARENESS + Math.abs(sin) ** RING_SQUARENESS) **
       (-1 / RING_SQUARENESS);
-    const leadIn = 0.1 * Math.max(0, 1 - 6 * share) ** 2;
-    const flick = 0.09 * Math.max(0, 12 * share - 11) ** 2;
+    const leadIn = 0.11 * Math.max(0, 1 - (7 * share) ** 2);
     const wobble = 0.014 * Math.sin(3 * angle + 2 * hand);
-    const reach = edge * (0.95 - leadIn + flick + wobble);
+    const reach = edge * (0.95 - leadIn + wobble);
     return {
       x: reach * (cos - 0.02 * sin),
       y: reach * (sin + 0.035 * quirk(hand, 3) * cos),
