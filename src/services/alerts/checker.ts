@@ -1,7 +1,7 @@
 /** Asks the site about saved searches, a few requests at a time, and enters what it finds. */
 
 import { millisecondsInMinute } from 'date-fns/constants';
-import { sortBy } from 'es-toolkit';
+import { countBy, identity, sortBy } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { SavedSearch } from '../../../contract';
 import {
@@ -156,16 +156,16 @@ export const createChecker = (
           inTurn(checkRegion, search, id, silentRegions, deadline),
         ),
       );
-      if (outcomes.includes('answered')) {
-        if (regionIds.some(id => tally.regions[id]?.startedAt)) {
-          book.amend(search.id, withStartShared);
-        }
-        const tried = outcomes.filter(outcome => outcome !== 'put-off');
-        if (tried.length === search.regionIds.length) {
-          library.searches.noteCheck(search.id, {
-            lastCheckedAt: new Date().toISOString(),
-          });
-        }
+      const { answered = 0, failed = 0 } = countBy(outcomes, identity);
+      const everyRegion = search.regionIds.length;
+      const isFirst = regionIds.some(id => tally.regions[id]?.startedAt);
+      if (isFirst && answered === everyRegion) {
+        book.amend(search.id, withStartShared);
+      }
+      if (answered > 0 && answered + failed === everyRegion) {
+        library.searches.noteCheck(search.id, {
+          lastCheckedAt: new Date().toISOString(),
+        });
       }
       await onChecked(search.id);
     };

@@ -68,6 +68,17 @@ test('widening it on the phone does not flood the tablet', async () => {
   expect([tablet.search().query, tablet.told()]).toEqual(['', []]);
 });
 
+test('adding a region on the phone does not pass for reading the others', async () => {
+  post();
+  await tablet.wake();
+  site.controls.clearAds('seattle');
+  post({ regionId: 'seattle' });
+  phone.searches.edit(phone.search().id, { regionIds: ['sfbay', 'seattle'] });
+  await phone.alerts.catchUp();
+  await sync();
+  expect(tablet.badge()).toBe(1);
+});
+
 test('deleted on the phone while the tablet checks it, it stays deleted', async () => {
   post();
   site.controls.requests.length = 0;
