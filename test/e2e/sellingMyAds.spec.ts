@@ -148,7 +148,7 @@ test(
     await reader.button('Remove').tap();
     await reader.button('Back').tap();
     await expect(
-      reader.button(/^Oak desk, draft, .*No account chosen/),
+      reader.button(/^Oak desk, draft, No account chosen/),
     ).toBeVisible();
     await reader.button('Discard: Oak desk').tap();
     await reader.button('Discard').tap();

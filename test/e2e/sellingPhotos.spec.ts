@@ -3,7 +3,6 @@ import sharp from 'sharp';
 import { siteLogins } from '../../dev/testLogins';
 import { launchOptions } from '../support/chromium';
 import {
-  fetchPhoto,
   goToStep,
   launchAsSeller,
   pickPhotos,
@@ -95,7 +94,7 @@ test('a refused camera says where to allow it', selling, async ({ reader }) => {
 test(
   'all eight orientations come out upright, within 1600 px and without GPS; a ninth is refused',
   selling,
-  async ({ reader, site }) => {
+  async ({ reader }) => {
     const corner = {
       create: { width: 400, height: 200, channels: 3, background: 'black' },
     };
@@ -138,12 +137,26 @@ test(
     await expect(
       reader.text('An ad holds at most 8 photos. Remove one to add another.'),
     ).toBeVisible();
-    await sendProof(reader);
-    await expect(reader.button('See it in My Ads')).toBeVisible();
+    await expect(gauges(reader, /: Uploaded/)).toHaveCount(8, {
+      timeout: 60_000,
+    });
 
+    // The files on the device, since the server would mend them on its own.
+    const kept = await reader.page.evaluate(() => {
+      const {
+        device,
+        selling: { drafts },
+      } = globalThis.redPencil;
+      const [{ photos }] = drafts.store.getState().records.values();
+      return Promise.all(
+        photos.map(async ({ file }) =>
+          (await fetch(await device.photos.resolve(file.uri))).bytes(),
+        ),
+      );
+    });
     const sizes = [];
-    for (const [index, url] of postedUrls(site).entries()) {
-      const photo = await fetchPhoto(url);
+    for (const [index, bytes] of kept.entries()) {
+      const photo = sharp(bytes);
       const { format, exif, width, height } = await photo.metadata();
       const upright = sharp(
         await sharp(originals[index]).autoOrient().toBuffer(),

@@ -91,10 +91,10 @@ export const plainPhoto = (width: number, height = 100) =>
     .jpeg()
     .toBuffer();
 
-export const fetchPhoto = async (url: string) =>
-  sharp(await (await fetch(url)).arrayBuffer());
-
 export const widthsAt = (urls: string[]) =>
   Promise.all(
-    urls.map(async url => (await (await fetchPhoto(url)).metadata()).width),
+    urls.map(async url => {
+      const photo = await (await fetch(url)).arrayBuffer();
+      return (await sharp(photo).metadata()).width;
+    }),
   );

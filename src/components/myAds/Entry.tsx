@@ -40,7 +40,7 @@ export const Entry = ({
   return (
     <View style={styles.entry}>
       <Touchable
-        aria-label={compact([title, price, state, standing, owner]).join(', ')}
+        aria-label={compact([title, price, state, owner, standing]).join(', ')}
         aria-busy={busy}
         disabled={busy}
         onPress={onOpen}

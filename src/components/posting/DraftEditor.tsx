@@ -31,6 +31,9 @@ import { ProofStep } from './ProofStep';
 import { SendControls } from './SendControls';
 import { StepTrail } from './StepTrail';
 
+/** In points at the reader's text size. Any narrower and "Draft saved" would break the title. */
+const NOTE_WIDTH = 310;
+
 interface DraftEditorProps {
   draft: DraftOutline;
   onSent(confirmation: Confirmation): void;
@@ -60,14 +63,14 @@ export const DraftEditor = ({
   }, []);
 
   // On its side, a phone has no room for a bar between the field and the keyboard.
-  const { short } = useWindowShape();
+  const { short, width, textScale } = useWindowShape();
   const pinned = category !== null && !(short && step === 'Details');
   const onward = <Button label="Continue" onPress={editor.goOn} />;
 
   return (
     <Page pinnedBar={pinned}>
       <PageHead title={draft.adId ? 'Edit ad' : 'Post an ad'}>
-        {draft.saved && (
+        {draft.saved && width / textScale >= NOTE_WIDTH && (
           <Type as="smallAside" tone="faded">
             Draft saved
           </Type>

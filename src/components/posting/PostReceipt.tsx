@@ -65,14 +65,15 @@ export const PostReceipt = ({
           <Type as="title" style={styles.title}>
             {ad.title}
           </Type>
+          <Type as="aside" tone="faded">
+            Posted as {account?.email}
+          </Type>
           <LeaderRow label="State">
             <View>
               <StateStamp state={ad.state} />
             </View>
           </LeaderRow>
-          <LeaderRow label="Account">
-            <Type style={styles.value}>{account?.email}</Type>
-          </LeaderRow>
+
           <Rule weight="single" />
         </View>
         <View style={styles.onward}>
@@ -109,6 +110,5 @@ const styles = StyleSheet.create({
   },
   news: { alignItems: 'center', gap: space.sm },
   title: { paddingTop: 12 },
-  value: { flexShrink: 1 },
   onward: { gap: space.sm },
 });

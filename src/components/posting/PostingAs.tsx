@@ -39,14 +39,7 @@ export const PostingAs = ({
 );
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    minHeight: size.target,
-  },
-  words: { flexShrink: 1, paddingVertical: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', minHeight: size.target },
+  words: { flex: 1, minWidth: 0, paddingVertical: space.xs },
   name: { fontFamily: faces.bold },
 });

@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   column: { alignSelf: 'center', maxWidth: '100%' },
   copy: { gap: 2, paddingVertical: space.sm },
   photos: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, minWidth: 0 },
 });

@@ -27,7 +27,7 @@ export interface Editor {
   /** Null until one that the region offers is chosen. */
   category: Category | null;
   form: WordingForm;
-  /** As last checked. The proof is reached only through a check. */
+  /** As the proof last showed it. The proof is reached only through a check. */
   wording: Wording | null;
   /** A new object each time the form should go to a field. */
   sought: { field: WordingField } | null;
@@ -39,7 +39,7 @@ export interface Editor {
   chooseCategory(category: Category): void;
   /** Stops at Details while something there is wrong, unless it is headed for Category or Photos. */
   goTo(step: EditorStep): void;
-  /** From Details, goes on only once they are right. */
+  /** To the next step or, once the proof has been seen, straight back to it. */
   goOn(): void;
   send(): void;
   close(): void;
@@ -90,7 +90,9 @@ export const useEditor = (
   const checkThenShow = (next: EditorStep): Promise<void> =>
     form.handleSubmit(
       checked => {
-        setWording(checked);
+        if (next === 'Proof') {
+          setWording(checked);
+        }
         show(next);
       },
       errors =>

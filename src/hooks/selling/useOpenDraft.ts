@@ -29,11 +29,21 @@ export const useOpenDraft = (
 ): DraftOutline | null => {
   const {
     disk,
+    prompts,
     selling: { drafts },
   } = useServices();
   const writeFailed = useStore(disk.health, health => health.writeFailed);
   const [id] = useState(() => givenId ?? uuid());
-  useLayoutEffect(() => drafts.open(id), [drafts, id]);
+  useLayoutEffect(() => {
+    const close = drafts.open(id);
+    const asOpened = drafts.get(id)?.revision ?? 0;
+    return () => {
+      close();
+      if ((drafts.get(id)?.revision ?? 0) > asOpened) {
+        prompts.toast({ message: 'Your draft is in My Ads.' });
+      }
+    };
+  }, [drafts, id, prompts]);
   return useLastPresent(
     useStore(
       drafts.store,
