@@ -3,22 +3,24 @@
 import { startOfDay } from 'date-fns';
 import type { SearchTerms } from '../../contract';
 import type { PageRequest } from '../../contract/site';
+import { arrangementOf, withoutArrangement } from './arrangement';
+import { splitQuery } from './unwantedWords';
 
 const numberOrNothing = (value: unknown): number | undefined =>
   typeof value === 'number' ? value : undefined;
 
 export const pageRequestOf = (terms: SearchTerms, now: number): PageRequest => {
   const { priceMin, priceMax, hasImage, postedToday, ...fields } =
-    terms.filters;
+    withoutArrangement(terms.filters);
   return {
     category: terms.categoryCode || undefined,
-    // Phone keyboards curl the quotes around a phrase.
-    query: terms.query.replace(/[“”„]/g, '"').trim() || undefined,
+    query: splitQuery(terms.query).wanted || undefined,
     priceMin: numberOrNothing(priceMin),
     priceMax: numberOrNothing(priceMax),
     hasImage: hasImage === true || undefined,
     postedSince:
       postedToday === true ? startOfDay(now).toISOString() : undefined,
     fields,
+    ...arrangementOf(terms.filters),
   };
 };

@@ -45,6 +45,26 @@ export const printAd = (listing: Listing, smart: boolean): PrintedAd => {
   };
 };
 
-export const withDots = (
-  ...parts: (string | null | undefined | false)[]
-): string => compact(parts).join(' · ');
+type Part = string | null | undefined | false;
+
+export const withDots = (...parts: Part[]): string =>
+  compact(parts).join(' · ');
+
+/** For a screen reader: the printed words in their order, so that they can also be spoken to choose the ad. */
+export const spokenAd = (
+  ad: PrintedAd,
+  age: string,
+  after: Part[],
+  formerPrice?: string | null,
+): string =>
+  compact([
+    ad.title,
+    ad.teaser,
+    ad.price,
+    formerPrice && `was ${formerPrice}`,
+    ad.place,
+    age,
+    ...after,
+  ])
+    .map(words => words.replace(/[.!?]$/, ''))
+    .join('. ');

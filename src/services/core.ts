@@ -20,6 +20,13 @@ import { createSiteClient, type Site } from './site';
 import { createUnlock, type Unlock } from './unlock';
 import { createWhereabouts, type Whereabouts } from './whereabouts';
 
+/** The list from which an ad was last opened, in its order. */
+export interface ReadingList {
+  listings: readonly Listing[];
+  /** One item's ads in several regions. Only the first is in `listings`. */
+  groupOf?(listingId: string): readonly Listing[];
+}
+
 export interface Core {
   device: Device;
   environment: Environment;
@@ -32,8 +39,7 @@ export interface Core {
   connectivity: StoreApi<{ online: boolean }>;
   whereabouts: Whereabouts;
   prompts: Prompts;
-  /** The list from which an ad was last opened, in its order. */
-  readingList: StoreApi<{ listings: readonly Listing[] }>;
+  readingList: StoreApi<ReadingList>;
   site: Site;
   catalog: Catalog;
   queries: QueryClient;
@@ -75,7 +81,7 @@ export const createCore = (device: Device, environment: Environment): Core => {
     connectivity,
     whereabouts: createWhereabouts(device.locator, settings),
     prompts: createPrompts(),
-    readingList: createStore<{ listings: readonly Listing[] }>(() => ({
+    readingList: createStore<ReadingList>(() => ({
       listings: [],
     })),
     site,

@@ -15,6 +15,7 @@ import {
 import { filterFieldsOf, rangeKeysOf } from '../filters';
 import { formatCount, formatPrice } from '../money';
 import { withDots } from '../printedAd';
+import { splitQuery } from '../unwantedWords';
 import { MAX_NEW_COUNT } from './regionTally';
 
 export const EVERY_CATEGORY_NAME = 'All categories';
@@ -46,10 +47,7 @@ export const suggestName = (
   { query }: SearchTerms,
   category: Category | undefined,
 ): string => {
-  const words = query
-    .replace(/[“”„]/g, '"')
-    .replace(/(^|\s)-("[^"]*"|\S+)/g, ' ')
-    .split(/[\s"]+/);
+  const words = splitQuery(query).wanted.split(/[\s"]+/);
   return (
     upperFirst(compact(words).slice(0, SUGGESTED_WORDS).join(' ')) ||
     (category?.name ?? 'All classifieds')

@@ -20,6 +20,7 @@ import {
   type WatchedPrice,
   watchedPriceSchema,
 } from './prices';
+import { createSuccessors, type Successors } from './successors';
 
 export { priceOf } from './prices';
 
@@ -32,6 +33,7 @@ const roundSchema = z.object({ resumeAt: z.int().nonnegative().default(0) });
 export interface Watch extends Feature {
   prices: Collection<WatchedPrice>;
   photoFiles: Collection<string>;
+  successors: Successors;
   /** Reads any ad, and notes what it learns on the ad's mark. Null when the ad is gone. */
   lookUp(listingId: string): Promise<Copy<Listing> | null>;
   /** Asks the site about every favorite, and resolves to how many it could not check. */
@@ -46,6 +48,7 @@ export const createWatch = (core: Core): Watch => {
   const prices = createCollection(disk, 'watched-prices', watchedPriceSchema);
   const round = createStoredValue(disk, 'watch-round', roundSchema);
   const photos = createKeptPhotos(core);
+  const successors = createSuccessors(core);
 
   const noteAnswer = (listing: Listing): void => {
     marks.observe(listing.id, listing.removed);
@@ -63,6 +66,7 @@ export const createWatch = (core: Core): Watch => {
       throw error;
     }
     marks.observe(listingId, true);
+    successors.forget(listingId);
     return null;
   };
 
@@ -77,28 +81,29 @@ export const createWatch = (core: Core): Watch => {
   };
 
   const recheck: Watch['recheck'] = async deadline => {
-    const all = marks.store.getState().favorites.map(mark => mark.listingId);
+    const all = marks.store.getState().favorites.map(mark => mark.snapshot);
     // A round that was cut short resumes where it stopped, so the oldest favorites get their turn.
     const start = round.get().resumeAt % (all.length || 1);
     const inTurn = pLimit(REQUESTS_AT_ONCE);
     let [asked, answered, toldToWait] = [0, 0, false];
 
-    const ask = async (listingId: string): Promise<void> => {
+    const ask = async (ad: Listing): Promise<void> => {
       if (toldToWait || deadline?.aborted) {
         return;
       }
       asked += 1;
       try {
-        await site
-          .listing(listingId, deadline)
-          .then(noteAnswer, error => noteFailure(listingId, error));
+        const listing = await site
+          .listing(ad.id, deadline)
+          .catch(error => noteFailure(ad.id, error));
         answered += 1;
+        await (listing ? noteAnswer(listing) : successors.seek(ad, deadline));
       } catch (error) {
         toldToWait ||= isRateLimited(error);
       }
     };
     await Promise.all(
-      [...all.slice(start), ...all.slice(0, start)].map(id => inTurn(ask, id)),
+      [...all.slice(start), ...all.slice(0, start)].map(ad => inTurn(ask, ad)),
     );
     round.update({ resumeAt: asked < all.length ? start + answered : 0 });
     return all.length - answered;
@@ -131,6 +136,7 @@ export const createWatch = (core: Core): Watch => {
   return {
     prices,
     photoFiles: photos.files,
+    successors,
     lookUp,
     recheck,
     announceDrops: async () => {
@@ -139,7 +145,12 @@ export const createWatch = (core: Core): Watch => {
       }
     },
     load: async () => {
-      await Promise.all([prices.load(), round.load(), photos.files.load()]);
+      await Promise.all([
+        prices.load(),
+        round.load(),
+        photos.files.load(),
+        successors.found.load(),
+      ]);
     },
     start: () => {
       const keepPhotos = debounce(photos.reconcile, PHOTO_DELAY_MS);
