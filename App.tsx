@@ -1,7 +1,7 @@
 /** Mounts the providers around the paper. Every entry point mounts this. */
 
 import { QueryClientProvider } from '@tanstack/react-query';
-import React, { type ReactElement, useMemo } from 'react';
+import React, { type ReactElement, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -28,6 +28,7 @@ export const App = ({
   typeScale = 1,
 }: AppProps): ReactElement => {
   const handedIn = useMemo(() => ({ services, views }), [services, views]);
+  const [recovered, setRecovered] = useState(false);
   useLifecycle(services);
   const report = (error: unknown): void =>
     services.device.crashReporter?.report(
@@ -45,8 +46,9 @@ export const App = ({
               <ErrorBoundary
                 FallbackComponent={MisprintScreen}
                 onError={report}
+                onReset={() => setRecovered(true)}
               >
-                <Routes />
+                <Routes atFrontPage={recovered} />
                 <UpgradeSheet />
                 <CloudSheets />
                 <QuestionSheet />

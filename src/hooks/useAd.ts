@@ -24,8 +24,10 @@ export const useAd = (
   recheck: boolean = true,
 ): AdReading => {
   const services = useServices();
-  const listed = useStore(services.readingList, ({ listings }) =>
-    listings.find(({ id }) => id === listingId),
+  const listed = useStore(services.readingList, ({ listings, groupOf }) =>
+    [...listings, ...(groupOf?.(listingId) ?? [])].find(
+      ({ id }) => id === listingId,
+    ),
   );
   const snapshot = useMark(listingId)?.snapshot;
   const { data, error, refetch } = useQuery({

@@ -3,7 +3,8 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { SearchTerms } from '../../contract';
-import { newestFirst } from '../rules/listingOrder';
+import { arrangementOf } from '../rules/arrangement';
+import { orderOf } from '../rules/listingOrder';
 import { pageRequestOf } from '../rules/pageRequest';
 import { createFeed, type Feed, type FeedState } from '../services/feed';
 import { useServices } from './useServices';
@@ -20,7 +21,7 @@ export const useFeed = (terms: SearchTerms): LiveFeed => {
     () =>
       createFeed({
         regionIds: terms.regionIds,
-        order: newestFirst,
+        order: orderOf(arrangementOf(terms.filters)),
         fetchPage: (regionId, cursor, signal) =>
           catalog.page(
             regionId,

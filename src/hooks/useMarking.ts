@@ -4,7 +4,6 @@ import { useMemo } from 'react';
 import type { Listing, MarkKind } from '../../contract';
 import { MARK_WORDS } from '../rules/markWords';
 import { printAd } from '../rules/printedAd';
-import type { LiveMark } from '../stores/library';
 import { useServices } from './useServices';
 
 export interface Marking {
@@ -18,37 +17,29 @@ export interface Marking {
 }
 
 export const useMarking = (): Marking => {
-  const { library, prompts, device, settings } = useServices();
+  const { library, hunting, prompts, device, settings } = useServices();
 
   return useMemo(() => {
     const { marks } = library;
-    const markOn = (listing: Listing): LiveMark | undefined =>
-      marks.store.getState().byId.get(listing.id);
-    const offerUndo = (
-      message: string,
-      listing: Listing,
-      before: LiveMark | undefined,
-    ): void =>
-      prompts.toast({
-        message,
-        action: { label: 'Undo', run: () => marks.restore(listing.id, before) },
-      });
+    const offerUndo = (message: string, run: () => void): void =>
+      prompts.toast({ message, action: { label: 'Undo', run } });
 
     const mark: Marking['mark'] = async (listing, kind) => {
-      const before = markOn(listing);
+      const before = marks.store.getState().byId.get(listing.id);
       if (marks.set(listing, kind) === 'marked') {
         device.haptics.tick();
-        offerUndo(MARK_WORDS[kind].made, listing, before);
+        offerUndo(MARK_WORDS[kind].made, () =>
+          marks.restore(listing.id, before),
+        );
       } else if (await prompts.offerUpgrade('favorites')) {
         await mark(listing, kind);
       }
     };
 
     const unmark: Marking['unmark'] = listing => {
-      const before = markOn(listing);
-      if (before) {
-        marks.clear(listing.id);
-        offerUndo(MARK_WORDS[before.kind].rubbedOut, listing, before);
+      const kind = hunting.markOn(listing);
+      if (kind) {
+        offerUndo(MARK_WORDS[kind].rubbedOut, hunting.rubOut(listing));
       }
     };
 
@@ -72,7 +63,7 @@ export const useMarking = (): Marking => {
       if (!settings.get().pencilHintSeen) {
         settings.update({ pencilHintSeen: true });
       }
-      return markOn(listing)?.kind === kind
+      return hunting.markOn(listing) === kind
         ? askToUnmark(listing, kind)
         : mark(listing, kind);
     };
@@ -82,7 +73,9 @@ export const useMarking = (): Marking => {
       mark,
       unmark,
       toggle: (listing, kind) =>
-        markOn(listing)?.kind === kind ? unmark(listing) : mark(listing, kind),
+        hunting.markOn(listing) === kind
+          ? unmark(listing)
+          : mark(listing, kind),
     };
-  }, [device, library, prompts, settings]);
+  }, [device, hunting, library, prompts, settings]);
 };

@@ -4,9 +4,7 @@ import { useStore } from 'zustand';
 import type { Listing } from '../../contract';
 import {
   type Coordinates,
-  coordinatesOf,
-  formatDistance,
-  haversineKm,
+  printedDistance,
   type Units,
 } from '../rules/distance';
 import { usualUnitsIn } from '../rules/regions';
@@ -27,12 +25,5 @@ export const useUnits = (): Units => {
   return useSetting('units') ?? usualUnitsIn(region);
 };
 
-/** "10.4 mi", or null without both positions. */
-export const useDistanceTo = (listing: Listing): string | null => {
-  const { position } = useWhereabouts();
-  const units = useUnits();
-  const place = coordinatesOf(listing);
-  return position && place
-    ? formatDistance(haversineKm(position, place), units)
-    : null;
-};
+export const useDistanceTo = (listing: Listing): string | null =>
+  printedDistance(listing, useWhereabouts().position, useUnits());

@@ -46,7 +46,12 @@ declare module '@react-navigation/core' {
 
 const Navigation = createStaticNavigation(rootStack);
 
-export const Routes = (): ReactElement => {
+interface RoutesProps {
+  /** Passes over the link that opened the app, which may be what made a screen throw. */
+  atFrontPage: boolean;
+}
+
+export const Routes = ({ atFrontPage }: RoutesProps): ReactElement => {
   const { night, colors } = useEdition();
   const { notifier } = useServices().device;
   const linking = useMemo(() => linkingWith(notifier), [notifier]);
@@ -64,6 +69,7 @@ export const Routes = (): ReactElement => {
       <StatusBar barStyle={night ? 'light-content' : 'dark-content'} />
       <Navigation
         linking={linking}
+        initialState={atFrontPage ? { routes: [{ name: 'Tabs' }] } : undefined}
         theme={theme}
         documentTitle={{ enabled: false }}
       />

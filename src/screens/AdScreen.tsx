@@ -1,16 +1,13 @@
 /** One ad in full. */
 
-import {
-  CommonActions,
-  type StaticScreenProps,
-  useNavigation,
-} from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import React, { type ReactElement, useState } from 'react';
 import { AdAbsent } from '../components/ad/AdAbsent';
 import { AdHead } from '../components/ad/AdHead';
 import { AdPage } from '../components/ad/AdPage';
 import { ContactBar } from '../components/ad/ContactBar';
 import { Page } from '../components/common';
+import { useNoteOpened } from '../hooks/hunting/useOpened';
 import { useAd } from '../hooks/useAd';
 import { useSetting } from '../hooks/useSettings';
 
@@ -18,9 +15,9 @@ export const AdScreen = ({
   route,
 }: StaticScreenProps<{ listingId: string }>): ReactElement => {
   const { listingId } = route.params;
-  const navigation = useNavigation();
   const ad = useAd(listingId);
   const { listing, removed } = ad;
+  useNoteOpened(listing?.id);
   const smartDisplay = useSetting('smartDisplay');
   const [original, setOriginal] = useState(false);
 
@@ -30,9 +27,6 @@ export const AdScreen = ({
         listingId={listingId}
         original={listing && smartDisplay ? original : null}
         onShowOriginal={setOriginal}
-        onTurnTo={id =>
-          navigation.dispatch(CommonActions.setParams({ listingId: id }))
-        }
       />
       {listing ? (
         <AdPage

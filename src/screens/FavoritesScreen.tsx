@@ -32,7 +32,7 @@ export const FavoritesScreen = (): ReactElement => {
   const navigation = useNavigation();
   const { listings, heldCount, removedCount, refresh, clearRemoved } =
     useFavorites();
-  const openAd = useOpenAd(listings);
+  const openAd = useOpenAd({ listings });
   const now = useNow();
   const columns = useColumnCount(CLIPPING_WIDTH);
   const tally = useUnlocked()

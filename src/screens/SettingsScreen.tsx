@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import Bug from 'lucide-react-native/icons/bug';
 import Info from 'lucide-react-native/icons/info';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import React, { type ReactElement } from 'react';
 import { CloudSection } from '../components/cloud/CloudSection';
@@ -53,6 +54,12 @@ export const SettingsScreen = (): ReactElement => {
             icon={Users}
             label="Site accounts"
             onPress={() => navigation.navigate('Accounts')}
+          />
+          <MenuRow
+            onward
+            icon={UserX}
+            label="Blocked posters"
+            onPress={() => navigation.navigate('BlockedPosters')}
           />
           {crashReports && (
             <SwitchRow

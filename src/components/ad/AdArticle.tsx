@@ -4,15 +4,17 @@ import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Listing } from '../../../contract';
 import { space } from '../../config/theme';
+import { useStanding } from '../../hooks/hunting/useStanding';
 import { useAdWording } from '../../hooks/reading/useAdWording';
 import { useMarginalia } from '../../hooks/reading/useMarginalia';
-import { useMark } from '../../hooks/useMarks';
 import { useWindowShape } from '../../hooks/useWindowShape';
 import { Type } from '../common';
+import { SuccessorLink } from '../favorites/SuccessorLink';
 import { MiniMap } from '../map/MiniMap';
 import { PhotoPager } from '../pictures/PhotoPager';
 import { AdHeadline } from './AdHeadline';
 import { AdStamps } from './AdStamps';
+import { CrossPostList } from './CrossPostList';
 import { MarginNote } from './MarginNote';
 import { Particulars } from './Particulars';
 
@@ -31,7 +33,7 @@ export const AdArticle = ({
 }: AdArticleProps): ReactElement => {
   const { title, price, body } = useAdWording(listing, smart);
   const { note, replied, formerPrice } = useMarginalia(listing);
-  const favorite = useMark(listing.id)?.kind === 'favorite';
+  const { kind, repost } = useStanding(listing);
   const { width, textScale } = useWindowShape();
   const hasBody = body.trim() !== '';
   const hasStory = hasBody || listing.imageUrls.length > 0;
@@ -45,8 +47,10 @@ export const AdArticle = ({
         price={price}
         formerPrice={formerPrice}
       />
-      <AdStamps removed={removed} replied={replied} />
-      {favorite && <MarginNote listingId={listing.id} note={note} />}
+      <AdStamps removed={removed} repost={repost} replied={replied} />
+      {removed && <SuccessorLink gone={listing} />}
+      <CrossPostList listingId={listing.id} />
+      {kind === 'favorite' && <MarginNote listingId={listing.id} note={note} />}
       <View style={[styles.columns, wide && styles.sideBySide]}>
         {hasStory && (
           <View style={[styles.column, wide && styles.story]}>

@@ -2,8 +2,10 @@
 
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Flag from 'lucide-react-native/icons/flag';
+import UserX from 'lucide-react-native/icons/user-x';
 import React, { type ReactElement, useState } from 'react';
 import type { Listing } from '../../../contract';
+import { useBlockedPosters } from '../../hooks/hunting/useBlockedPosters';
 import { useHandoff } from '../../hooks/useHandoff';
 import { useOnline } from '../../hooks/useOnline';
 import { MenuRow } from '../common';
@@ -18,6 +20,9 @@ export const AdFoot = ({ listing, removed }: AdFootProps): ReactElement => {
   const { openLink } = useHandoff();
   const [reporting, setReporting] = useState(false);
   const outOfReach = !useOnline() || removed;
+  const { posters, block, unblock } = useBlockedPosters();
+  const { posterKey } = listing;
+
   return (
     <>
       <MenuRow
@@ -32,6 +37,20 @@ export const AdFoot = ({ listing, removed }: AdFootProps): ReactElement => {
         disabled={outOfReach}
         onPress={() => setReporting(true)}
       />
+      {posterKey && (
+        <MenuRow
+          icon={UserX}
+          destructive
+          label={
+            posters.has(posterKey) ? 'Unblock this poster' : 'Block this poster'
+          }
+          onPress={() =>
+            posters.has(posterKey)
+              ? unblock(posterKey)
+              : block(posterKey, listing.title)
+          }
+        />
+      )}
       <ReportSheet
         visible={reporting}
         listingId={listing.id}

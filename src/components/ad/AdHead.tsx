@@ -5,7 +5,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import React, { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { size, space } from '../../config/theme';
-import { useNeighbors } from '../../hooks/reading/useNeighbors';
+import { useNeighbors, useTurnTo } from '../../hooks/reading/useNeighbors';
 import {
   type Icon,
   IconButton,
@@ -20,16 +20,15 @@ interface AdHeadProps {
   /** Null when there is no tidied text to switch from. */
   original: boolean | null;
   onShowOriginal(original: boolean): void;
-  onTurnTo(listingId: string): void;
 }
 
 export const AdHead = ({
   listingId,
   original,
   onShowOriginal,
-  onTurnTo,
 }: AdHeadProps): ReactElement => {
   const { previousId, nextId } = useNeighbors(listingId);
+  const turnTo = useTurnTo();
   const turner = (
     label: string,
     icon: Icon,
@@ -40,7 +39,7 @@ export const AdHead = ({
         icon={icon}
         label={label}
         disabled={!id}
-        onPress={() => id && onTurnTo(id)}
+        onPress={() => id && turnTo(id)}
       />
     ) : null;
 

@@ -8,6 +8,7 @@ import { makeStyles } from '../../hooks/useEdition';
 import { useDistanceTo } from '../../hooks/useWhereabouts';
 import { withDots } from '../../rules/printedAd';
 import { Type } from '../common';
+import { FormerPrice } from '../listings/FormerPrice';
 
 interface AdHeadlineProps {
   listing: Listing;
@@ -34,14 +35,7 @@ export const AdHeadline = ({
             {price}
           </Type>
         )}
-        {formerPrice && (
-          <Type tone="pencil">
-            was{' '}
-            <Type tone="pencil" style={styles.struck}>
-              {formerPrice}
-            </Type>
-          </Type>
-        )}
+        {formerPrice && <FormerPrice as="text" price={formerPrice} />}
         <Type as="aside" tone="faded" style={styles.place}>
           {withDots(listing.neighborhood, useDistanceTo(listing))}
         </Type>
@@ -59,6 +53,5 @@ const useStyles = makeStyles(() => ({
     marginTop: space.xs,
   },
   price: { maxWidth: '100%', fontSize: 28, lineHeight: 32 },
-  struck: { textDecorationLine: 'line-through' },
   place: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 }));

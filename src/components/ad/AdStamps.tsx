@@ -7,16 +7,19 @@ import { Stamp } from '../common';
 
 interface AdStampsProps {
   removed?: boolean;
+  repost?: boolean;
   replied?: string;
 }
 
 export const AdStamps = ({
   removed = false,
+  repost = false,
   replied,
 }: AdStampsProps): ReactElement | null =>
-  removed || replied ? (
+  removed || repost || replied ? (
     <View style={styles.stamps}>
       {removed && <Stamp label="Removed" />}
+      {repost && <Stamp label="Repost" />}
       {replied && <Stamp label={replied} tone="primary" />}
     </View>
   ) : null;

@@ -5,9 +5,9 @@ import React, { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Listing, MarkKind } from '../../../contract';
 import { space } from '../../config/theme';
+import { useStanding } from '../../hooks/hunting/useStanding';
 import { useHandoff } from '../../hooks/useHandoff';
 import { useMarking } from '../../hooks/useMarking';
-import { useMark } from '../../hooks/useMarks';
 import { useOnline } from '../../hooks/useOnline';
 import {
   BarButton,
@@ -32,7 +32,7 @@ export const ContactBar = ({
   const online = useOnline();
   const { forward } = useHandoff();
   const { toggle } = useMarking();
-  const marked = useMark(listing.id)?.kind;
+  const marked = useStanding(listing).kind;
 
   const markButton = (
     kind: MarkKind,

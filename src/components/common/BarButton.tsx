@@ -39,10 +39,6 @@ export const BarButton = ({
         short && room >= SIDE_BY_SIDE_WIDTH && styles.sideBySide,
       ]}
     >
-      <View>
-        <Glyph icon={icon} tone={tone} size={labelled ? size.icon : 32} />
-        {children}
-      </View>
       {labelled && (
         <Type
           as="caption"
@@ -53,6 +49,11 @@ export const BarButton = ({
           {label}
         </Type>
       )}
+      {/* After the label, so that a badge is read after it. */}
+      <View>
+        <Glyph icon={icon} tone={tone} size={labelled ? size.icon : 32} />
+        {children}
+      </View>
     </Touchable>
   );
 };
@@ -60,12 +61,13 @@ export const BarButton = ({
 const styles = StyleSheet.create({
   button: {
     flex: 1,
+    flexDirection: 'column-reverse',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     minHeight: size.control,
     minWidth: size.target,
   },
-  sideBySide: { flexDirection: 'row', gap: space.sm },
+  sideBySide: { flexDirection: 'row-reverse', gap: space.sm },
   strong: { fontWeight: '600' },
 });

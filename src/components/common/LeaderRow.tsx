@@ -27,7 +27,7 @@ export const LeaderRow = ({
       <View style={styles.leader}>
         <View style={styles.dots} />
       </View>
-      {children}
+      <View style={styles.value}>{children}</View>
     </>
   );
   return onPress ? (
@@ -44,12 +44,20 @@ export const LeaderRow = ({
 const useStyles = makeStyles(colors => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 6,
+    justifyContent: 'flex-end',
+    columnGap: 6,
     minHeight: size.target,
     paddingVertical: space.xs,
   },
-  label: { flexShrink: 1 },
+  label: { maxWidth: '100%' },
+  value: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+  },
   leader: {
     flexGrow: 1,
     minWidth: space.md,

@@ -6,8 +6,12 @@ import { View } from 'react-native';
 import { space } from '../../config/theme';
 import { makeStyles } from '../../hooks/useEdition';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useWindowShape } from '../../hooks/useWindowShape';
 import { IconButton } from './IconButton';
 import { Type } from './Type';
+
+/** In points at the reader's text size. Any narrower and a full-size title would break in mid-word. */
+const ROOMY_WIDTH = 300;
 
 interface PageHeadProps {
   title?: string;
@@ -22,6 +26,7 @@ export const PageHead = ({
   children,
 }: PageHeadProps): ReactElement => {
   const styles = useStyles();
+  const { width, textScale } = useWindowShape();
   const goBack = useGoBack();
   return (
     <View style={[styles.head, !back && styles.flush]}>
@@ -37,8 +42,10 @@ export const PageHead = ({
           <Type
             as="headline"
             role="heading"
-            numberOfLines={2}
-            style={styles.title}
+            style={[
+              styles.title,
+              width / textScale < ROOMY_WIDTH && styles.smaller,
+            ]}
           >
             {title}
           </Type>
@@ -60,4 +67,5 @@ const useStyles = makeStyles(() => ({
   room: { flexGrow: 1, flexShrink: 1 },
   // The face sits high in its line, so it is nudged down to the icons' middle.
   title: { fontSize: 24, lineHeight: 28, paddingTop: space.xs },
+  smaller: { fontSize: 16, lineHeight: 19 },
 }));

@@ -79,6 +79,8 @@ export const Sheet = ({
             <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
           <ScrollView
+            // So that a keyboard can scroll a sheet of plain text.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >

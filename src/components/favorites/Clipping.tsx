@@ -1,6 +1,5 @@
 /** One favorite, cut from the paper, with what the reader wrote beside it. */
 
-import { compact } from 'es-toolkit';
 import Eraser from 'lucide-react-native/icons/eraser';
 import React, { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,12 +9,13 @@ import { useMarginalia } from '../../hooks/reading/useMarginalia';
 import { makeStyles } from '../../hooks/useEdition';
 import { useMarking } from '../../hooks/useMarking';
 import { useSetting } from '../../hooks/useSettings';
-import { printAd } from '../../rules/printedAd';
+import { printAd, spokenAd } from '../../rules/printedAd';
 import { formatAge } from '../../rules/times';
 import { AdStamps } from '../ad/AdStamps';
 import { IconButton, SwipeRow, Touchable, Type } from '../common';
 import { AdCopy } from '../listings/AdCopy';
 import { AdPhoto } from '../pictures/AdPhoto';
+import { SuccessorLink } from './SuccessorLink';
 
 interface ClippingProps {
   listing: Listing;
@@ -30,15 +30,8 @@ export const Clipping = memo(
     const { note, replied, formerPrice } = useMarginalia(listing);
     const ad = printAd(listing, useSetting('smartDisplay'));
     const [photo] = listing.imageUrls;
-    const spoken = compact([
-      ad.title,
-      ad.price,
-      formerPrice && `Was ${formerPrice}`,
-      ad.place,
-      listing.removed && 'Removed',
-      replied,
-      note && `Your note: ${note}`,
-    ]);
+    const age = formatAge(listing.postedAt, now);
+    const inTheMargin = [listing.removed && 'Removed', replied, note];
 
     return (
       <View style={styles.cutting}>
@@ -50,7 +43,7 @@ export const Clipping = memo(
           <View style={styles.row}>
             <Touchable
               testID="clipping"
-              aria-label={spoken.join('. ')}
+              aria-label={spokenAd(ad, age, inTheMargin, formerPrice)}
               onPress={() => onOpen(listing)}
               style={styles.ad}
             >
@@ -62,7 +55,7 @@ export const Clipping = memo(
               <View style={styles.copy}>
                 <AdCopy
                   ad={ad}
-                  age={formatAge(listing.postedAt, now)}
+                  age={age}
                   faded={listing.removed}
                   formerPrice={formerPrice}
                 />
@@ -81,6 +74,7 @@ export const Clipping = memo(
             />
           </View>
         </SwipeRow>
+        {listing.removed && <SuccessorLink gone={listing} />}
       </View>
     );
   },

@@ -3,29 +3,31 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import React, { type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import type { Category, Filters } from '../../../contract';
+import type { Category } from '../../../contract';
+import { filterFieldsOf, type TypedFilters } from '../../rules/filters';
 import {
-  filterFieldsOf,
-  filterFormSchema,
-  type TypedFilters,
-  typedFiltersOf,
-} from '../../rules/filters';
-import { Button, ButtonRow, Sheet } from '../common';
+  type Refinement,
+  refinementFormSchema,
+  typedRefinementOf,
+  unrefined,
+  UNWANTED_FIELD,
+} from '../../rules/refinement';
+import { Button, ButtonRow, FormTextField, Sheet } from '../common';
 import { RangeField } from './RangeField';
 import { SchemaField } from './SchemaField';
 
 interface FilterSheetProps {
   visible: boolean;
   category: Category | undefined;
-  filters: Filters;
-  onApply(filters: Filters): void;
+  terms: Refinement;
+  onApply(refinement: Refinement): void;
   onClose(): void;
 }
 
 export const FilterSheet = ({
   visible,
   category,
-  filters,
+  terms,
   onApply,
   onClose,
 }: FilterSheetProps): ReactElement => {
@@ -34,14 +36,16 @@ export const FilterSheet = ({
   const { control, handleSubmit, reset } = useForm<
     TypedFilters,
     unknown,
-    Filters
+    Refinement
   >({
-    resolver: zodResolver(filterFormSchema(fields)),
-    values: typedFiltersOf(fields, filters),
+    // Built when needed: this renders with every page of ads.
+    resolver: (...typed) =>
+      zodResolver(refinementFormSchema(fields, terms))(...typed),
+    values: typedRefinementOf(fields, terms),
   });
 
-  const apply = (chosen: Filters): void => {
-    reset(typedFiltersOf(fields, chosen));
+  const apply = (chosen: Refinement): void => {
+    reset(typedRefinementOf(fields, chosen));
     onApply(chosen);
     onClose();
   };
@@ -53,7 +57,11 @@ export const FilterSheet = ({
       onClose={onClose}
       footer={
         <ButtonRow>
-          <Button look="outlined" label="Clear all" onPress={() => apply({})} />
+          <Button
+            look="outlined"
+            label="Clear all"
+            onPress={() => apply(unrefined(terms))}
+          />
           <Button label="Apply" onPress={handleSubmit(apply)} />
         </ButtonRow>
       }
@@ -71,6 +79,14 @@ export const FilterSheet = ({
           />
         ),
       )}
+      <FormTextField
+        control={control}
+        name={UNWANTED_FIELD.key}
+        label={UNWANTED_FIELD.label}
+        hint="Ads with any of these are left out. Put commas between them."
+        placeholder="broken, for parts"
+        autoCapitalize="none"
+      />
     </Sheet>
   );
 };

@@ -3,14 +3,15 @@
 import React, { type ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { FilterField, Filters } from '../../../contract';
+import type { FilterField } from '../../../contract';
 import { space } from '../../config/theme';
 import { rangeKeysOf, type TypedFilters } from '../../rules/filters';
+import type { Refinement } from '../../rules/refinement';
 import { FormTextField } from '../common';
 
 interface RangeFieldProps {
   schema: FilterField;
-  control: Control<TypedFilters, unknown, Filters>;
+  control: Control<TypedFilters, unknown, Refinement>;
 }
 
 export const RangeField = ({

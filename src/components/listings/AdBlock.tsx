@@ -1,14 +1,17 @@
 /** One ad in a column. */
 
-import { compact } from 'es-toolkit';
 import React, { memo, type ReactElement, useMemo } from 'react';
 import type { Listing, MarkKind } from '../../../contract';
+import { useWasOpened } from '../../hooks/hunting/useOpened';
+import { useStanding } from '../../hooks/hunting/useStanding';
+import { useRepliedStamp } from '../../hooks/reading/useMarginalia';
 import { makeStyles } from '../../hooks/useEdition';
-import { useMark } from '../../hooks/useMarks';
 import { MARK_WORDS, markChoices } from '../../rules/markWords';
-import { printAd } from '../../rules/printedAd';
-import { formatAge, formatAgo } from '../../rules/times';
-import { Touchable } from '../common';
+import { countOf } from '../../rules/money';
+import { printAd, spokenAd, withDots } from '../../rules/printedAd';
+import { formatAge } from '../../rules/times';
+import { AdStamps } from '../ad/AdStamps';
+import { Touchable, Type } from '../common';
 import { PencilMark } from '../pencil/PencilMark';
 import { AdCopy } from './AdCopy';
 
@@ -22,6 +25,9 @@ interface AdBlockProps {
   listing: Listing;
   smart: boolean;
   now: number;
+  distance?: string | null;
+  /** In how many regions the item is posted. */
+  regionCount?: number;
   onOpen(listing: Listing): void;
   onHold(listing: Listing): void;
   onToggle(listing: Listing, kind: MarkKind): void;
@@ -32,25 +38,31 @@ export const AdBlock = memo(
     listing,
     smart,
     now,
+    distance,
+    regionCount = 0,
     onOpen,
     onHold,
     onToggle,
   }: AdBlockProps): ReactElement => {
     const styles = useStyles();
-    const kind = useMark(listing.id)?.kind;
+    const { kind, repost } = useStanding(listing);
+    const opened = useWasOpened(listing.id);
+    const replied = useRepliedStamp(listing.id);
+    const elsewhere =
+      regionCount > 1 && `also in ${countOf(regionCount - 1, 'region')}`;
     const ad = useMemo(() => printAd(listing, smart), [listing, smart]);
-    const spoken = compact([
-      ad.title,
-      ad.price,
-      ad.place,
-      formatAgo(listing.postedAt, now),
-      kind && MARK_WORDS[kind].state,
-    ]);
+    const age = withDots(distance, formatAge(listing.postedAt, now));
+    const state = kind ? MARK_WORDS[kind].state : opened && 'Opened';
 
     return (
       <Touchable
         testID="ad"
-        aria-label={spoken.join('. ')}
+        aria-label={spokenAd(ad, age, [
+          elsewhere,
+          repost && 'Repost',
+          replied,
+          state,
+        ])}
         onPress={() => onOpen(listing)}
         onLongPress={() => onHold(listing)}
         unstable_pressDelay={PRESS_DELAY_MS}
@@ -62,9 +74,16 @@ export const AdBlock = memo(
       >
         <AdCopy
           ad={ad}
-          age={formatAge(listing.postedAt, now)}
+          age={age}
+          faded={kind ? kind === 'crossed' : opened}
           struck={kind === 'crossed'}
         />
+        {elsewhere && (
+          <Type as="smallAside" tone="primary">
+            {elsewhere}
+          </Type>
+        )}
+        {(repost || replied) && <AdStamps repost={repost} replied={replied} />}
         {kind && <PencilMark kind={kind} listingId={listing.id} />}
       </Touchable>
     );

@@ -5,6 +5,7 @@ import React, { type ReactElement, useCallback, useRef, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import type { Listing } from '../../../contract';
 import { space } from '../../config/theme';
+import type { WantedAds } from '../../hooks/hunting/useWantedAds';
 import { usePencil } from '../../hooks/pencil/usePencil';
 import { usePencilHint } from '../../hooks/pencil/usePencilHint';
 import { useColumnCount } from '../../hooks/useColumnCount';
@@ -14,7 +15,9 @@ import { useNow } from '../../hooks/useNow';
 import { useOpenAd } from '../../hooks/useOpenAd';
 import type { Refresh } from '../../hooks/useRefresh';
 import { useSetting } from '../../hooks/useSettings';
+import { useUnits } from '../../hooks/useWhereabouts';
 import { useWindowShape } from '../../hooks/useWindowShape';
+import { type Coordinates, printedDistance } from '../../rules/distance';
 import { AdMenu } from '../pencil/AdMenu';
 import { Ink } from '../pencil/Ink';
 import { PencilHint } from '../pencil/PencilHint';
@@ -27,24 +30,29 @@ const MARGIN = space.md - COLUMN_INSET;
 const idOf = (listing: Listing): string => listing.id;
 
 interface AdColumnsProps extends Refresh {
-  listings: readonly Listing[];
+  ads: WantedAds;
+  /** Where the search measures distance from, if it does. */
+  origin: Coordinates | undefined;
   footer: ReactElement;
   onEndReached(): void;
 }
 
 export const AdColumns = ({
-  listings,
+  ads,
+  origin,
   footer,
   onEndReached,
   ...refresh
 }: AdColumnsProps): ReactElement => {
+  const { listings } = ads;
+  const units = useUnits();
   const list = useRef<FlashListRef<Listing>>(null);
   const columns = useColumnCount();
   const setting = `${columns} across ${useWindowShape().width}`;
   const place = useKeptPlace(list, listings, setting);
   const smart = useSetting('smartDisplay');
   const now = useNow();
-  const openAd = useOpenAd(listings);
+  const openAd = useOpenAd(ads);
   const { toggle } = useMarking();
   const pencil = usePencil(list, MARGIN);
   const hinted = usePencilHint();
@@ -61,12 +69,14 @@ export const AdColumns = ({
         listing={item}
         smart={smart}
         now={now}
+        distance={printedDistance(item, origin, units)}
+        regionCount={ads.groupOf?.(item.id).length}
         onOpen={openAd}
         onHold={setHeld}
         onToggle={toggle}
       />
     ),
-    [now, openAd, smart, toggle],
+    [ads, now, openAd, origin, smart, toggle, units],
   );
 
   return (

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
 import type { PrintedAd } from '../../rules/printedAd';
 import { Type } from '../common';
+import { FormerPrice } from './FormerPrice';
 
 interface AdCopyProps {
   ad: PrintedAd;
@@ -43,11 +44,7 @@ export const AdCopy = ({
             {ad.price}
           </Type>
         )}
-        {formerPrice ? (
-          <Type as="smallText" tone="pencil" style={styles.struck}>
-            {formerPrice}
-          </Type>
-        ) : null}
+        {formerPrice && <FormerPrice as="smallText" price={formerPrice} />}
         <Type as="smallAside" tone="faded" style={styles.whereAndWhen}>
           {ad.place ? `${ad.place} · ${age}` : age}
         </Type>

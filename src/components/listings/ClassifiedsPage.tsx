@@ -1,20 +1,24 @@
 /** A page of classifieds for one search: head, chips, dateline and columns. */
 
+import truncate from 'es-toolkit/compat/truncate';
 import React, {
   type ReactElement,
   type ReactNode,
   useEffect,
   useEffectEvent,
+  useMemo,
 } from 'react';
-import type { SearchTerms } from '../../../contract';
+import type { Category, SearchTerms } from '../../../contract';
 import { useCategories } from '../../hooks/useCategories';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import { type LiveFeed, useFeed } from '../../hooks/useFeed';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useRegions } from '../../hooks/useRegions';
-import { useWantedAds } from '../../hooks/useWantedAds';
+import { useWantedAds } from '../../hooks/hunting/useWantedAds';
+import { arrangementOf, SORT_NAMES } from '../../rules/arrangement';
 import { countOf } from '../../rules/money';
 import { withDots } from '../../rules/printedAd';
+import { splitQuery } from '../../rules/unwantedWords';
 import {
   Dateline,
   FailureState,
@@ -25,10 +29,21 @@ import {
 } from '../common';
 import { AdColumns } from './AdColumns';
 import { ColumnsFoot } from './ColumnsFoot';
+import { LeftOutLine } from './LeftOutLine';
 import { NoAds } from './NoAds';
 import { RegionBanners } from './RegionBanners';
 import { SearchChips } from './SearchChips';
 import { SearchHead } from './SearchHead';
+
+const LONGEST_TITLE = 40;
+
+const headingOf = (
+  { query }: SearchTerms,
+  category: Category | undefined,
+): string => {
+  const words = splitQuery(query).wanted.replace(/"/g, '');
+  return withDots(category?.name, words && `“${words}”`) || 'Classifieds';
+};
 
 interface ClassifiedsPageProps {
   /** A new object starts the search again. */
@@ -48,7 +63,8 @@ export const ClassifiedsPage = ({
   onPrinted,
 }: ClassifiedsPageProps): ReactElement => {
   const feed = useFeed(terms);
-  const listings = useWantedAds(terms, feed);
+  const ads = useWantedAds(terms, feed);
+  const { sort, origin } = useMemo(() => arrangementOf(terms.filters), [terms]);
   const { onRefresh } = useRefresh(feed.refresh);
   const { nameOf } = useRegions();
   const columns = useColumnCount();
@@ -64,11 +80,12 @@ export const ClassifiedsPage = ({
   }, [feed.listings]);
 
   const body = (): ReactElement => {
-    if (listings.length > 0) {
+    if (ads.listings.length > 0) {
       return (
         <AdColumns
           key={feed.printing}
-          listings={listings}
+          ads={ads}
+          origin={origin}
           footer={
             <ColumnsFoot
               hasMore={feed.hasMore}
@@ -86,7 +103,7 @@ export const ClassifiedsPage = ({
     return printed && !feed.hasMore ? (
       <NoAds
         terms={terms}
-        allCrossedOff={feed.listings.length > 0}
+        allCrossedOff={ads.leftOut.crossed > 0}
         onChangeTerms={onChangeTerms}
       />
     ) : (
@@ -97,11 +114,10 @@ export const ClassifiedsPage = ({
   return (
     <Page>
       <SearchHead
-        title={
-          title ??
-          (withDots(category?.name, terms.query && `“${terms.query}”`) ||
-            'Classifieds')
-        }
+        title={truncate(title ?? headingOf(terms, category), {
+          length: LONGEST_TITLE,
+          omission: '…',
+        })}
         query={terms.query}
         onSearch={query => onChangeTerms({ ...terms, query })}
         refresh={refresh}
@@ -119,9 +135,10 @@ export const ClassifiedsPage = ({
           left={withDots(...terms.regionIds.map(nameOf))}
           right={withDots(
             feed.total !== undefined && countOf(feed.total, 'ad'),
-            'newest first',
+            `${SORT_NAMES[sort]} first`,
           )}
         />
+        <LeftOutLine leftOut={ads.leftOut} />
         {printed && <OfflineStamp savedCopy={feed.savedCopy} />}
         {printed && <RegionBanners feed={feed} />}
       </Gutter>

@@ -3,8 +3,11 @@
 import React, { type ReactElement, type ReactNode, useState } from 'react';
 import type { Category, SearchTerms } from '../../../contract';
 import { useChangeSettings, useSetting } from '../../hooks/useSettings';
-import { countFilters } from '../../rules/filters';
+import { useUnits } from '../../hooks/useWhereabouts';
+import { arrangementOf, describeArrangement } from '../../rules/arrangement';
+import { countRefinements } from '../../rules/refinement';
 import { Chip, ChipRow } from '../common';
+import { ArrangeSheet } from '../filters/ArrangeSheet';
 import { FilterSheet } from '../filters/FilterSheet';
 import { RegionsSheet } from '../regions/RegionsSheet';
 
@@ -21,11 +24,17 @@ export const SearchChips = ({
   saveChip,
   onChangeTerms,
 }: SearchChipsProps): ReactElement => {
-  const [sheet, setSheet] = useState<'filters' | 'regions' | null>(null);
+  const [sheet, setSheet] = useState<'filters' | 'sort' | 'regions' | null>(
+    null,
+  );
   const change = useChangeSettings();
   const hideCrossed = useSetting('hideCrossed');
   const smartDisplay = useSetting('smartDisplay');
-  const filterCount = countFilters(terms.filters);
+  const filterCount = countRefinements(terms);
+  const arranged = describeArrangement(
+    arrangementOf(terms.filters),
+    useUnits(),
+  );
   const regionCount = terms.regionIds.length;
   const close = (): void => setSheet(null);
 
@@ -36,6 +45,11 @@ export const SearchChips = ({
           label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
           active={filterCount > 0}
           onPress={() => setSheet('filters')}
+        />
+        <Chip
+          label={arranged || 'Sort'}
+          active={arranged !== ''}
+          onPress={() => setSheet('sort')}
         />
         {saveChip}
         <Chip
@@ -59,8 +73,14 @@ export const SearchChips = ({
       <FilterSheet
         visible={sheet === 'filters'}
         category={category}
-        filters={terms.filters}
-        onApply={filters => onChangeTerms({ ...terms, filters })}
+        terms={terms}
+        onApply={refinement => onChangeTerms({ ...terms, ...refinement })}
+        onClose={close}
+      />
+      <ArrangeSheet
+        visible={sheet === 'sort'}
+        terms={terms}
+        onChangeTerms={onChangeTerms}
         onClose={close}
       />
       <RegionsSheet

@@ -3,9 +3,9 @@
 import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Listing } from '../../../contract';
+import { useStanding } from '../../hooks/hunting/useStanding';
 import { useLastPresent } from '../../hooks/useLastPresent';
 import { useMarking } from '../../hooks/useMarking';
-import { useMark } from '../../hooks/useMarks';
 import { useSetting } from '../../hooks/useSettings';
 import { markChoices } from '../../rules/markWords';
 import { printAd } from '../../rules/printedAd';
@@ -26,9 +26,9 @@ export const AdMenu = ({
   const ad = useLastPresent(listing);
   const marking = useMarking();
   const smart = useSetting('smartDisplay');
-  const mark = useMark(ad?.id ?? '');
+  const { kind = 'none' } = useStanding(ad);
   // The rows keep their words while the sheet slides away.
-  const shownKind = useLastPresent(listing && (mark?.kind ?? 'none'));
+  const shownKind = useLastPresent(listing && kind);
 
   return (
     ad && (

@@ -79,8 +79,8 @@ export const EditSearchSheet = ({
       <FilterSheet
         {...sheetOf('Filters')}
         category={category}
-        filters={draft.filters}
-        onApply={editing.setFilters}
+        terms={draft}
+        onApply={editing.refine}
       />
     </>
   );

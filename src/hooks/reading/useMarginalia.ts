@@ -10,25 +10,28 @@ import { useServices } from '../useServices';
 
 export interface Marginalia {
   note: string | undefined;
-  /** "Replied Jan 8". */
   replied: string | undefined;
   formerPrice: string | null;
 }
 
+/** "Replied Jan 8". */
+export const useRepliedStamp = (listingId: string): string | undefined =>
+  useStore(useServices().replies.sentAt.store, ({ records }) => {
+    const sentAt = records.get(listingId);
+    return sentAt && `Replied ${formatDay(sentAt, Date.now())}`;
+  });
+
 export const useMarginalia = ({ id, currency }: Listing): Marginalia => {
-  const { replies, watch } = useServices();
+  const { watch } = useServices();
   const mark = useMark(id);
   const favorite = mark?.kind === 'favorite' ? mark : undefined;
-  const sentAt = useStore(replies.sentAt.store, ({ records }) =>
-    records.get(id),
-  );
   const watched = useStore(watch.prices.store, ({ records }) =>
     records.get(id),
   );
 
   return {
     note: favorite?.note,
-    replied: sentAt && `Replied ${formatDay(sentAt, Date.now())}`,
+    replied: useRepliedStamp(id),
     formerPrice: favorite
       ? printedPrice({
           price: priceOf(favorite, watched).formerPrice,

@@ -8,10 +8,13 @@ import {
   describeFilters,
 } from '../../rules/alerts/searchWords';
 import { sameTerms } from '../../rules/alerts/terms';
+import { arrangementOf, describeArrangement } from '../../rules/arrangement';
+import { withDots } from '../../rules/printedAd';
 import type { SearchesState } from '../../stores/library';
 import { useCategories } from '../useCategories';
 import { useRegions } from '../useRegions';
 import { useServices } from '../useServices';
+import { useUnits } from '../useWhereabouts';
 
 export const useSavedSearches = (): SearchesState =>
   useStore(useServices().library.searches.store);
@@ -55,7 +58,10 @@ export const useTermsInWords = (terms: SearchTerms): TermsInWords => {
   return {
     category,
     categoryName: describeCategory(terms.categoryCode, category),
-    filters: describeFilters(terms.filters, category, currency),
+    filters: withDots(
+      describeFilters(terms.filters, category, currency),
+      describeArrangement(arrangementOf(terms.filters), useUnits()),
+    ),
     regionNames: terms.regionIds.map(nameOf),
   };
 };

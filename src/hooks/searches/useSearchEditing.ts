@@ -5,7 +5,6 @@ import { type Control, useForm } from 'react-hook-form';
 import {
   ALL_CATEGORIES,
   type Category,
-  type Filters,
   type SavedSearch,
 } from '../../../contract';
 import {
@@ -17,6 +16,7 @@ import {
   sameTerms,
   termsOf,
 } from '../../rules/alerts/terms';
+import type { Refinement } from '../../rules/refinement';
 import { usePrompts } from '../usePrompts';
 import { useSearchActions } from './useSearchActions';
 
@@ -25,7 +25,7 @@ export interface SearchEditing {
   draft: NamedTerms;
   setCategory(from: Category | undefined, to: Category | undefined): void;
   setRegions(regionIds: string[]): void;
-  setFilters(filters: Filters): void;
+  refine(refinement: Refinement): void;
   submit(): void;
   /** Asks first if anything was changed. */
   leave(): void;
@@ -61,7 +61,10 @@ export const useSearchEditing = (
       setValue('filters', filtersCarriedOver(draft.filters, from, to));
     },
     setRegions: regionIds => setValue('regionIds', regionIds),
-    setFilters: filters => setValue('filters', filters),
+    refine: ({ query, filters }) => {
+      setValue('query', query);
+      setValue('filters', filters);
+    },
     submit: handleSubmit(details => {
       actions.change(search.id, details);
       onDone();

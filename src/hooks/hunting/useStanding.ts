@@ -1,0 +1,20 @@
+/** The mark that an ad shows, whether its own or inherited as a repost. */
+
+import { useStore } from 'zustand';
+import type { Listing, MarkKind } from '../../../contract';
+import { useServices } from '../useServices';
+
+export const useStanding = (
+  listing: Listing | null,
+): { kind: MarkKind | undefined; repost: boolean } => {
+  const { hunting } = useServices();
+  const standing = useStore(
+    hunting.revision,
+    () =>
+      listing &&
+      (hunting.isRepost(listing) ? 'repost' : hunting.markOn(listing)),
+  );
+  return standing === 'repost'
+    ? { kind: 'crossed', repost: true }
+    : { kind: standing ?? undefined, repost: false };
+};
