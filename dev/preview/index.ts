@@ -8,7 +8,7 @@ import { listen, type Listening } from '../listen';
 
 type Addresses = Pick<Environment, 'siteUrl' | 'cloudUrl'>;
 
-export const viteConfigFile = join(__dirname, 'vite.config.mts');
+const viteConfigFile = join(__dirname, 'vite.config.mts');
 const builtApp = join(__dirname, '../../.cache/web');
 
 const withEnvironment = (addresses: Addresses): Express => {
@@ -27,9 +27,13 @@ const withEnvironment = (addresses: Addresses): Express => {
   });
 };
 
-export const buildApp = async (): Promise<void> => {
+/** A benchmark may name another entry's folder, and where to put it. */
+export const buildApp = async (
+  root?: string,
+  outDir: string = builtApp,
+): Promise<void> => {
   const { build } = await import('vite');
-  await build({ configFile: viteConfigFile });
+  await build({ configFile: viteConfigFile, root, build: { outDir } });
 };
 
 export const serveBuiltApp = (

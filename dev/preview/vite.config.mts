@@ -67,7 +67,6 @@ export default defineConfig(({ mode }) => {
       },
     },
     build: {
-      outDir: join(project, '.cache/web'),
       emptyOutDir: true,
       chunkSizeWarningLimit: 5000,
       reportCompressedSize: false,

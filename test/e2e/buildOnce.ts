@@ -1,1 +1,3 @@
-export { buildApp as default } from '../../dev/preview';
+import { buildApp } from '../../dev/preview';
+
+export default () => buildApp();
