@@ -17,5 +17,12 @@ export const launchOptions = () => {
       'Chromium is not on PATH. Install it, or set CHROMIUM_PATH.',
     );
   }
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  return {
+    executablePath,
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--use-fake-device-for-media-stream',
+    ],
+  };
 };
