@@ -2,9 +2,8 @@
 
 import { createStore, del, get, set } from 'idb-keyval';
 import pLimit from 'p-limit';
-import { MAX_PHOTO_EDGE, type PhotoFiles } from '../../../src/platform';
-
-const JPEG_QUALITY = 0.85;
+import type { PhotoFiles } from '../../../src/platform';
+import type { Resized } from './resizeWorker';
 
 const files = createStore('photos', 'rows');
 const addresses = new Map<string, string>();
@@ -33,24 +32,16 @@ const fetchPicture = async (url: string): Promise<Blob> => {
   return reply.blob();
 };
 
-/** Decoding applies the EXIF orientation, and a canvas carries no metadata. */
-const redraw = async (original: Blob): Promise<OffscreenCanvas> => {
-  const bitmap = await createImageBitmap(original);
-  const scale = Math.min(
-    1,
-    MAX_PHOTO_EDGE / Math.max(bitmap.width, bitmap.height),
-  );
-  const width = Math.max(1, Math.round(bitmap.width * scale));
-  const height = Math.max(1, Math.round(bitmap.height * scale));
-  const canvas = new OffscreenCanvas(width, height);
-  const pen = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
-  // JPEG has no transparency, which would otherwise turn black.
-  pen.fillStyle = 'white';
-  pen.fillRect(0, 0, width, height);
-  pen.imageSmoothingQuality = 'medium';
-  pen.drawImage(bitmap, 0, 0, width, height);
-  bitmap.close();
-  return canvas;
+const resize = (original: Blob): Promise<Resized> => {
+  const worker = new Worker(new URL('./resizeWorker.ts', import.meta.url), {
+    type: 'module',
+  });
+  return new Promise<Resized>((resolve, reject) => {
+    worker.onmessage = ({ data }: MessageEvent<Resized | null>) =>
+      data ? resolve(data) : reject(new Error('That file is not a picture.'));
+    worker.onerror = reject;
+    worker.postMessage(original);
+  }).finally(() => worker.terminate());
 };
 
 export const browserPhotos: PhotoFiles = {
@@ -78,16 +69,8 @@ export const browserPhotos: PhotoFiles = {
     twoAtATime(async () => {
       const original = await fetchPicture(photo.uri);
       URL.revokeObjectURL(photo.uri);
-      const canvas = await redraw(original);
-      const jpeg = await canvas.convertToBlob({
-        type: 'image/jpeg',
-        quality: JPEG_QUALITY,
-      });
-      return {
-        uri: await store(jpeg),
-        width: canvas.width,
-        height: canvas.height,
-      };
+      const { jpeg, ...size } = await resize(original);
+      return { uri: await store(jpeg), ...size };
     }),
 
   download: async url => store(await fetchPicture(url)),
