@@ -1,7 +1,7 @@
 /** The share sheet, mail, maps, the browser and Settings. */
 
 import { Linking, Platform } from 'react-native';
-import Share, { Social, type ShareOptions } from 'react-native-share';
+import Share, { type ShareOptions } from 'react-native-share';
 import type { HandoffResult, OtherApps } from '../handoff';
 import { directionsLink, isSafeToOpen, mailtoLink } from './systemLinks';
 
@@ -27,17 +27,8 @@ export const otherApps: OtherApps = {
     if (to === null) {
       return openShareSheet({ subject, message });
     }
-    const openMailApp = (): Promise<void> =>
-      Linking.openURL(mailtoLink(letter));
-    // The library's composer is Apple Mail's sheet on iOS, which needs an account there, and Gmail alone on Android.
-    await (Platform.OS === 'ios'
-      ? Share.shareSingle({
-          social: Social.Email,
-          email: to,
-          subject,
-          message,
-        }).catch(openMailApp)
-      : openMailApp());
+    // Not the library's composer: on iOS it answers while still open, and a sheet closing beneath it freezes the app.
+    await Linking.openURL(mailtoLink(letter));
     return 'handed-over';
   },
 
