@@ -5,6 +5,7 @@ import {
   DocumentDirectoryPath,
   downloadFile,
   mkdir,
+  type DownloadResultT,
 } from '@dr.pogodin/react-native-fs';
 import pLimit from 'p-limit';
 import { launchImageLibrary } from 'react-native-image-picker';
@@ -24,6 +25,13 @@ const twoAtATime = pLimit(2);
 
 const pathOf = (name: string): string => `${FOLDER}/${name}`;
 const addressOf = (name: string): string => `file://${pathOf(name)}`;
+
+const fetchFile = (fromUrl: string, toFile: string): Promise<DownloadResultT> =>
+  new Promise((resolve, reject) => {
+    // On iOS a download that could be resumed waits for that, and never settles by itself.
+    const resumable = (): void => reject(new Error('The download broke off.'));
+    downloadFile({ fromUrl, toFile, resumable }).promise.then(resolve, reject);
+  });
 
 export const photos: PhotoFiles = {
   pick: async limit => {
@@ -60,7 +68,7 @@ export const photos: PhotoFiles = {
     const toFile = pathOf(name);
     await mkdir(FOLDER);
     try {
-      const { statusCode } = await downloadFile({ fromUrl, toFile }).promise;
+      const { statusCode } = await fetchFile(fromUrl, toFile);
       if (statusCode !== 200) {
         throw new Error(`The photo could not be fetched (${statusCode}).`);
       }
