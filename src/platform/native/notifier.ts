@@ -6,7 +6,7 @@ import notifee, {
   EventType,
   type Event,
 } from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import {
   alertTitle,
@@ -94,5 +94,7 @@ export const notifier: AlertNotifier = {
 export const registerBackgroundHandlers = (headlessCheck: WakeCheck): void => {
   notifee.onForegroundEvent(relayTap);
   notifee.onBackgroundEvent(relayTap);
+  // After a background launch, iOS sends the link that opens the app as an event, before any screen is laid out.
+  Linking.addEventListener('url', ({ url }) => taps.holdIfUnheard(url));
   BackgroundFetch.registerHeadlessTask(wakeUps.headlessTask(headlessCheck));
 };

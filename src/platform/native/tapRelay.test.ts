@@ -26,3 +26,15 @@ test('a tap is held only while nothing listens', () => {
   expect(heard).toEqual(['open']);
   expect(relay.take()).toBe('closed');
 });
+
+test('a link is kept for an app that is not listening yet, and never repeated to one that is', () => {
+  const relay = createTapRelay();
+  const heard = [];
+
+  relay.holdIfUnheard('early');
+  relay.listen(link => heard.push(link));
+  relay.holdIfUnheard('late');
+
+  expect(heard).toEqual(['early']);
+  expect(relay.take()).toBeNull();
+});

@@ -4,6 +4,8 @@ import type { Unsubscribe } from '../surroundings';
 
 export interface TapRelay {
   tap(link: string): void;
+  /** For a link that a listening app hears by itself. */
+  holdIfUnheard(link: string): void;
   listen(listener: (link: string) => void): Unsubscribe;
   /** Removes and returns the tap being held. */
   take(): string | null;
@@ -19,10 +21,15 @@ export const createTapRelay = (): TapRelay => {
     return link;
   };
 
+  const holdIfUnheard = (link: string): void => {
+    held = listeners.size === 0 ? link : null;
+  };
+
   return {
     take,
+    holdIfUnheard,
     tap: link => {
-      held = listeners.size === 0 ? link : null;
+      holdIfUnheard(link);
       listeners.forEach(listener => listener(link));
     },
     listen: listener => {
