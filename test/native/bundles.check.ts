@@ -132,6 +132,46 @@ for (const platform of ['ios', 'android']) {
       await phone.shows(/^\$[\d,]+$/);
     });
 
+    test('opens an ad, its map and its reply sheet, and keeps it', async () => {
+      site.addAd({ title: 'Green moped', lat: 37.8, lon: -122.27 });
+      const phone = startPretendPhone(release.file, platform, site.url);
+      phone.launch();
+      await phone.tap(/^Motorcycles/);
+      await phone.tap(/^Green moped/);
+      await phone.tap(/Open map$/);
+      await phone.shows(/^Directions$/);
+      await phone.mounts('RNCWebView');
+
+      await phone.tap(/^Back$/);
+      await phone.tap(/^Favorite$/);
+      await phone.tap(/^Reply$/);
+      await phone.shows(/^Re: /);
+
+      phone.openLink('redpencil://favorites');
+      await phone.shows(/^1 of 10 favorites$/);
+    });
+
+    test('writes an ad', async () => {
+      const phone = startPretendPhone(release.file, platform, site.url);
+      phone.launch();
+      await phone.tap(/^Post an ad$/);
+      await phone.tap(/^Furniture$/);
+      await phone.type(/^Title$/, 'Oak desk');
+      await phone.type(/^Price$/, '120');
+      await phone.type(/^Description$/, 'Solid oak, three drawers.');
+      await phone.tap(/^Continue$/);
+      await phone.shows(/^Add up to 8 photos/);
+    });
+
+    if (platform === 'ios') {
+      test('follows a link that arrives before any screen exists', async () => {
+        const phone = startPretendPhone(release.file, platform, site.url);
+        phone.openLink('redpencil://about');
+        phone.launch();
+        await phone.shows(/^Version /);
+      });
+    }
+
     if (platform === 'android') {
       test('finishes a wake-up with no screen, and loads none', async () => {
         const phone = startPretendPhone(release.file, platform, site.url);

@@ -44,8 +44,8 @@ export const startPretendPhone = (
   platform: string,
   siteUrl: string,
 ) => {
-  const screen = createScreen();
   const errors: string[] = [];
+  const screen = createScreen(message => errors.push(message));
   const finishedTasks: string[] = [];
   const modulesUsed = new Set<string>();
   const callable = {};
@@ -99,8 +99,17 @@ export const startPretendPhone = (
     }
   };
 
+  const send = async (name: RegExp, event: string, nativeEvent = {}) => {
+    await until(() => screen.handlerOf(name, event));
+    screen.handlerOf(name, event)({ nativeEvent });
+  };
+
   return {
     modulesUsed,
+    tap: (name: RegExp) => send(name, 'onClick'),
+    type: (name: RegExp, text: string) => send(name, 'onChange', { text }),
+    mounts: (type: string) =>
+      until(() => screen.views().some(view => view.type === type)),
     launch: () =>
       global.RN$AppRegistry.runApplication('RedPencil', {
         rootTag: 1,
@@ -112,12 +121,10 @@ export const startPretendPhone = (
       until(() => screen.texts().some(shown => text.test(shown))),
     /** Resolves when the app has told the system that it is done. */
     wakeHeadless: () => {
-      callable
-        .AppRegistry()
-        .startHeadlessTask(1, 'BackgroundFetch', {
-          taskId: 'fetch',
-          timeout: false,
-        });
+      callable.AppRegistry().startHeadlessTask(1, 'BackgroundFetch', {
+        taskId: 'fetch',
+        timeout: false,
+      });
       return until(() => finishedTasks.includes('fetch'));
     },
   };

@@ -7,13 +7,18 @@ const SAN_FRANCISCO = { latitude: 37.77, longitude: -122.42 };
 
 const constants = values => ({ getConstants: () => values });
 
-/** For C++ objects whose answers do not matter here: every property and call gives another of these. */
+/** For C++ objects whose answers do not matter here: it counts as zero, and any call or unset property gives another. */
 const hollow = () =>
-  new Proxy(() => {}, {
-    get: (_, key) =>
-      key === 'then' || typeof key === 'symbol' ? undefined : hollow(),
-    apply: () => hollow(),
-  });
+  new Proxy(
+    Object.assign(() => {}, { then: undefined, valueOf: () => 0 }),
+    {
+      get: (own, key) =>
+        Object.hasOwn(own, key) || typeof key === 'symbol'
+          ? own[key]
+          : hollow(),
+      apply: () => hollow(),
+    },
+  );
 
 const asyncStorage = () => {
   const databases = {};
@@ -59,6 +64,8 @@ export const libraryModules = global => {
     ReactNativeFs: {
       ...constants({ DocumentDirectoryPath: '/documents' }),
       exists: async () => false,
+      readFile: async () => btoa('A packaged file'),
+      readFileAssets: async () => btoa('A packaged file'),
     },
     RNGetRandomValues: {
       getRandomBase64: count => randomBytes(count).toString('base64'),
