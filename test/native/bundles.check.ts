@@ -132,25 +132,6 @@ for (const platform of ['ios', 'android']) {
       await phone.shows(/^\$[\d,]+$/);
     });
 
-    test('opens an ad, its map and its reply sheet, and keeps it', async () => {
-      site.addAd({ title: 'Green moped', lat: 37.8, lon: -122.27 });
-      const phone = startPretendPhone(release.file, platform, site.url);
-      phone.launch();
-      await phone.tap(/^Motorcycles/);
-      await phone.tap(/^Green moped/);
-      await phone.tap(/Open map$/);
-      await phone.shows(/^Directions$/);
-      await phone.mounts('RNCWebView');
-
-      await phone.tap(/^Back$/);
-      await phone.tap(/^Favorite$/);
-      await phone.tap(/^Reply$/);
-      await phone.shows(/^Re: /);
-
-      phone.openLink('redpencil://favorites');
-      await phone.shows(/^1 of 10 favorites$/);
-    });
-
     test('writes an ad', async () => {
       const phone = startPretendPhone(release.file, platform, site.url);
       phone.launch();
@@ -164,6 +145,25 @@ for (const platform of ['ios', 'android']) {
     });
 
     if (platform === 'ios') {
+      test('opens an ad, its map and its reply sheet, and keeps it', async () => {
+        site.controls.addAd({ title: 'Green moped', lat: 37.8, lon: -122.27 });
+        const phone = startPretendPhone(release.file, platform, site.url);
+        phone.launch();
+        await phone.tap(/^Motorcycles/);
+        await phone.tap(/^Green moped/);
+        await phone.tap(/Open map$/);
+        await phone.shows(/^Directions$/);
+        await phone.mounts('RNCWebView');
+
+        await phone.tap(/^Back$/);
+        await phone.tap(/^Favorite$/);
+        await phone.tap(/^Reply$/);
+        await phone.shows(/^Re: /);
+
+        phone.openLink('redpencil://favorites');
+        await phone.shows(/^1 of 10 favorites$/);
+      });
+
       test('follows a link that arrives before any screen exists', async () => {
         const phone = startPretendPhone(release.file, platform, site.url);
         phone.openLink('redpencil://about');

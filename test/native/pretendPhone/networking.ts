@@ -3,11 +3,10 @@
 import { RELEASE_SETTINGS } from '../releaseSettings';
 
 export const networking = (platform: string, siteUrl: string, emit) => {
-  const send = async (id, { method, url, headers, data }) => {
+  const ask = async (id, { method, url, headers, data }) => {
     const { origin, pathname, search } = new URL(url);
     if (origin !== RELEASE_SETTINGS.SITE_URL) {
-      setImmediate(emit, 'didCompleteNetworkResponse', [id, 'No such host']);
-      return;
+      throw new Error('No such host');
     }
     const reply = await fetch(siteUrl + pathname + search, {
       method,
@@ -24,6 +23,10 @@ export const networking = (platform: string, siteUrl: string, emit) => {
     emit('didReceiveNetworkData', [id, body]);
     emit('didCompleteNetworkResponse', [id, '']);
   };
+  const send = (id, request) =>
+    ask(id, request).catch(({ message }) =>
+      setImmediate(emit, 'didCompleteNetworkResponse', [id, message]),
+    );
 
   let lastId = 0;
   return {
