@@ -1,6 +1,7 @@
 /** A refresh that can be pulled or pressed, and is off while offline. */
 
 import { useMutation } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
 import { useOnline } from './useOnline';
 import { useServices } from './useServices';
 
@@ -13,11 +14,18 @@ export interface Refresh {
 /** Every refresh also starts a sync, and does not wait for it. */
 export const useRefresh = (work: () => Promise<unknown> | void): Refresh => {
   const { cloud } = useServices();
-  const { mutate, isPending } = useMutation({
+  // `isPending` comes a timer later, by when a pulled control has already been put back.
+  const [refreshing, setRefreshing] = useState(false);
+  const { mutate } = useMutation({
     mutationFn: async () => {
       cloud.sync.now();
       await work();
     },
+    onSettled: () => setRefreshing(false),
   });
-  return { refreshing: isPending, onRefresh: useOnline() ? mutate : undefined };
+  const start = useCallback(() => {
+    setRefreshing(true);
+    mutate();
+  }, [mutate]);
+  return { refreshing, onRefresh: useOnline() ? start : undefined };
 };

@@ -4,9 +4,17 @@ import { GalleryScreen } from '../screens/GalleryScreen';
 import { MapScreen } from '../screens/MapScreen';
 
 // From iOS 26 a swipe anywhere goes back, which would take the sideways drags that these screens need.
-const options = { fullScreenGestureEnabled: false };
+export const withSidewaysDrags = { fullScreenGestureEnabled: false };
 
 export const pictureRoutes = {
-  Gallery: { screen: GalleryScreen, linking: 'ad/:listingId/photos', options },
-  Map: { screen: MapScreen, linking: 'ad/:listingId/map', options },
+  Gallery: {
+    screen: GalleryScreen,
+    linking: 'ad/:listingId/photos',
+    options: withSidewaysDrags,
+  },
+  Map: {
+    screen: MapScreen,
+    linking: 'ad/:listingId/map',
+    options: withSidewaysDrags,
+  },
 };

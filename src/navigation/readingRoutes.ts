@@ -2,8 +2,13 @@
 
 import { AdScreen } from '../screens/AdScreen';
 import { BlockedPostersScreen } from '../screens/BlockedPostersScreen';
+import { withSidewaysDrags } from './pictureRoutes';
 
 export const readingRoutes = {
-  Ad: { screen: AdScreen, linking: 'ad/:listingId' },
+  Ad: {
+    screen: AdScreen,
+    linking: 'ad/:listingId',
+    options: withSidewaysDrags,
+  },
   BlockedPosters: { screen: BlockedPostersScreen, linking: 'blocked' },
 };

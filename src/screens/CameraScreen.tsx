@@ -4,13 +4,19 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import React, { type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_PHOTOS } from '../../contract/site';
-import { EmptyState, IconButton, Page, PageHead } from '../components/common';
+import {
+  EmptyState,
+  IconButton,
+  Page,
+  PageHead,
+  Spinner,
+} from '../components/common';
 import { ShutterBar } from '../components/posting/ShutterBar';
 import { useCamera } from '../hooks/selling/useCamera';
 import { useDraftPhotos } from '../hooks/selling/useDraftPhotos';
-import { makeStyles, useEdition } from '../hooks/useEdition';
+import { makeStyles } from '../hooks/useEdition';
 import { usePlatformViews } from '../hooks/useServices';
 import { useWindowShape } from '../hooks/useWindowShape';
 
@@ -18,7 +24,6 @@ export const CameraScreen = ({
   route,
 }: StaticScreenProps<{ draftId: string }>): ReactElement => {
   const styles = useStyles();
-  const { colors } = useEdition();
   const { Viewfinder } = usePlatformViews();
   const { width, height } = useWindowShape();
   const { photos, add, openLibrary } = useDraftPhotos(route.params.draftId);
@@ -56,10 +61,7 @@ export const CameraScreen = ({
         <View style={styles.plate}>
           <Viewfinder {...camera.viewfinder} style={StyleSheet.absoluteFill} />
           {status === 'starting' && (
-            <ActivityIndicator
-              aria-label="Starting the camera"
-              color={colors.onReversed}
-            />
+            <Spinner label="Starting the camera" tone="onReversed" />
           )}
           {obstacle && (
             <View style={[StyleSheet.absoluteFill, styles.cap]}>

@@ -14,6 +14,7 @@ import {
   PageHead,
   RefreshButton,
   RingIcon,
+  pullToRefresh,
 } from '../components/common';
 import { Clipping } from '../components/favorites/Clipping';
 import { HeldNotice } from '../components/upgrade/HeldNotice';
@@ -77,7 +78,7 @@ export const FavoritesScreen = (): ReactElement => {
           // A newly circled ad arrives at the top, and must not arrive out of sight above it.
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
-          {...refresh}
+          refreshControl={pullToRefresh(refresh)}
         />
       ) : (
         <EmptyState

@@ -2,13 +2,14 @@
 
 import { useNavigation } from '@react-navigation/native';
 import React, { type ReactElement } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
   FailureState,
   Gutter,
   LoadingLines,
   OfflineStamp,
   Page,
+  pullToRefresh,
 } from '../components/common';
 import { EditionLine } from '../components/frontPage/EditionLine';
 import { FrontPageSearch } from '../components/frontPage/FrontPageSearch';
@@ -41,9 +42,7 @@ export const FrontPageScreen = (): ReactElement => {
     <Page>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        refreshControl={
-          <RefreshControl {...pull} enabled={Boolean(pull.onRefresh)} />
-        }
+        refreshControl={pullToRefresh(pull)}
         contentContainerStyle={styles.page}
       >
         <Gutter>

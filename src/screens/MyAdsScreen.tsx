@@ -8,7 +8,7 @@ import { FlashList } from '@shopify/flash-list';
 import { capitalize } from 'es-toolkit';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import React, { type ReactElement, useEffect, useState } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SiteLoginSheet } from '../components/accounts/SiteLoginSheet';
 import {
   Dateline,
@@ -17,6 +17,7 @@ import {
   Page,
   PageHead,
   RefreshButton,
+  pullToRefresh,
 } from '../components/common';
 import { AdEntry } from '../components/myAds/AdEntry';
 import { DraftEntry } from '../components/myAds/DraftEntry';
@@ -144,9 +145,7 @@ export const MyAdsScreen = ({
         getItemType={line => ('ad' in line ? 'ad' : 'draft')}
         numColumns={Math.max(1, Math.floor(width / (COLUMN_WIDTH * textScale)))}
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={
-          <RefreshControl {...pull} enabled={Boolean(pull.onRefresh)} />
-        }
+        refreshControl={pullToRefresh(pull)}
         ListHeaderComponent={head}
         ListEmptyComponent={
           <NoOwnAds own={own} state={state} onShowAll={() => setState(null)} />

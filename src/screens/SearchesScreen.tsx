@@ -12,6 +12,7 @@ import {
   Page,
   PageHead,
   RefreshButton,
+  pullToRefresh,
 } from '../components/common';
 import { SearchesNotices } from '../components/searches/SearchesNotices';
 import { SearchMenu } from '../components/searches/SearchMenu';
@@ -75,7 +76,7 @@ export const SearchesScreen = (): ReactElement => {
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={SearchesNotices}
           contentContainerStyle={styles.index}
-          {...refresh}
+          refreshControl={pullToRefresh(refresh)}
           renderItem={({ item: search }) => (
             <SearchRow
               key={search.id}

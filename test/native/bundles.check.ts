@@ -142,6 +142,8 @@ for (const platform of ['ios', 'android']) {
       await phone.type(/^Description$/, 'Solid oak, three drawers.');
       await phone.tap(/^Continue$/);
       await phone.shows(/^Add up to 8 photos/);
+      await phone.tap(/^Continue$/);
+      await phone.shows(/^The ad in full$/);
     });
 
     if (platform === 'ios') {

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import React, { type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   useWindowDimensions,
   View,
@@ -13,11 +14,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { opacity, radius, size, space } from '../../config/theme';
 import { makeStyles } from '../../hooks/useEdition';
+import { useInFront } from '../../hooks/useInFront';
 import { useSheetTurn } from '../../hooks/useSheetTurn';
+import { useWindowShape } from '../../hooks/useWindowShape';
 import { IconButton } from './IconButton';
 import { Type } from './Type';
 
 const SLIDE_MS = 200;
+const ON_IOS = Platform.OS === 'ios';
 
 export interface SheetProps {
   visible: boolean;
@@ -38,15 +42,19 @@ export const Sheet = ({
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const { mounted, shown, onHidden } = useSheetTurn(visible);
+  const inFront = useInFront();
+  const { mounted, shown, onHidden } = useSheetTurn(visible && inFront);
   // The library reads a duration of 0 as "use the default".
   const duration = useReducedMotion() ? 1 : SLIDE_MS;
+  // On its side, an iPhone has no room for a footer between the field and the keyboard.
+  const footerScrolls = useWindowShape().short && ON_IOS;
 
   return mounted ? (
     <Modal
       aria-label={title}
       isVisible={shown}
-      onModalHide={onHidden}
+      // The library's onModalHide comes before iOS has taken the modal down.
+      {...(ON_IOS ? { onDismiss: onHidden } : { onModalHide: onHidden })}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       backdropOpacity={opacity.scrim}
@@ -85,8 +93,11 @@ export const Sheet = ({
             contentContainerStyle={styles.content}
           >
             {children}
+            {footerScrolls && footer}
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer && !footerScrolls ? (
+            <View style={styles.footer}>{footer}</View>
+          ) : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -36,6 +36,8 @@ export const TextField = ({
             autoCapitalize: 'none',
             autoCorrect: false,
           })}
+          // iOS lifts a field above the keyboard only if the field does not scroll itself.
+          {...(input.multiline && { scrollEnabled: false })}
           {...input}
           secureTextEntry={secureTextEntry && !revealed}
           style={[
@@ -71,7 +73,7 @@ const useStyles = makeStyles(colors => ({
     color: colors.ink,
     fontSize: 16,
   },
-  tall: { height: 160, paddingTop: 12, textAlignVertical: 'top' },
+  tall: { minHeight: 160, paddingTop: 12, textAlignVertical: 'top' },
   secret: { paddingRight: size.control },
   wrong: { borderColor: colors.pencil },
   reveal: { position: 'absolute', right: space.xs },

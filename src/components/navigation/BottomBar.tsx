@@ -6,7 +6,7 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import React, { type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { radius, raisedShadow, space } from '../../config/theme';
 import { makeStyles } from '../../hooks/useEdition';
 import { useNewMatchCount } from '../../hooks/useNewMatchCount';
@@ -22,6 +22,8 @@ import {
 
 const POST_BUTTON = 56;
 const LARGEST_BADGE = 99;
+/** VoiceOver reads a "tab" as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export const BottomBar = ({
   state,
@@ -53,7 +55,7 @@ export const BottomBar = ({
     };
     return (
       <BarButton
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={selected}
         aria-label={count > 0 ? `${label}, ${count} new` : label}
         icon={icon}

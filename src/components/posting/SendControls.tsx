@@ -53,7 +53,6 @@ export const SendControls = ({
   return (
     <>
       <ScrollView style={{ maxHeight: height / 3 }}>
-        {' '}
         {!online && (
           <Notice
             tone="warning"
