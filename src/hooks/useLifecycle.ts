@@ -3,8 +3,11 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
+import { rehearsePrinting } from '../rules/rehearsal';
 import type { LoadStage, Services } from '../services/createServices';
 import { useServices } from './useServices';
+
+const AFTER_FIRST_PAGE_MS = 300;
 
 /** A failure shows through the load stage. */
 const tryLoading = (services: Services): void => {
@@ -26,6 +29,7 @@ export const useLifecycle = (services: Services): void => {
       return;
     }
     const stop = services.start();
+    const rehearsal = setTimeout(rehearsePrinting, AFTER_FIRST_PAGE_MS);
     // iOS also mounts the app for a background wake-up.
     services.setForeground(AppState.currentState !== 'background');
     const changes = AppState.addEventListener('change', state =>
@@ -33,6 +37,7 @@ export const useLifecycle = (services: Services): void => {
     );
     return () => {
       changes.remove();
+      clearTimeout(rehearsal);
       stop();
     };
   }, [ready, services]);

@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { siteLogins } from '../../dev/testLogins';
-import { launchOptions } from '../support/chromium';
 import {
   goToStep,
   launchAsSeller,
@@ -12,14 +11,6 @@ import {
   writeAd,
 } from '../support/selling';
 import { expect, test } from './fixtures';
-
-const { args, ...chromium } = launchOptions();
-test.use({
-  launchOptions: {
-    ...chromium,
-    args: [...args, '--use-fake-device-for-media-stream'],
-  },
-});
 
 const selling = { tag: '@selling' };
 const postedUrls = site =>

@@ -1,6 +1,6 @@
 /** The ad itself: one column on a phone, two where there is room. */
 
-import React, { type ReactElement } from 'react';
+import React, { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Listing } from '../../../contract';
 import { space } from '../../config/theme';
@@ -35,6 +35,8 @@ export const AdArticle = ({
   const { note, replied, formerPrice } = useMarginalia(listing);
   const { kind, repost } = useStanding(listing);
   const { width, textScale } = useWindowShape();
+  // The map's web view waits until the words are on screen.
+  const painted = useDeferredValue(true, false);
   const hasBody = body.trim() !== '';
   const hasStory = hasBody || listing.imageUrls.length > 0;
   const wide = hasStory && width / textScale >= TWO_COLUMN_WIDTH;
@@ -60,7 +62,7 @@ export const AdArticle = ({
         )}
         <View style={[styles.column, wide && styles.facts]}>
           <Particulars attributes={listing.attributes} />
-          <MiniMap listing={listing} />
+          {painted && <MiniMap listing={listing} />}
         </View>
       </View>
     </View>

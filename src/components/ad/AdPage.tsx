@@ -1,6 +1,6 @@
 /** The scrolling page of an ad, whose text a pinch enlarges. */
 
-import React, { type ReactElement, useEffect } from 'react';
+import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { Listing } from '../../../contract';
@@ -28,30 +28,25 @@ export const AdPage = ({
 }: AdPageProps): ReactElement => {
   const { zoom, zoomTo, pinch, scrollProps } = useTextZoom();
   const { typeScale } = useEdition();
-  const scroller = scrollProps.ref;
-  useEffect(() => {
-    scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [listing.id, scroller]);
 
   return (
-    <PageBody {...scrollProps} contentContainerStyle={styles.broadsheet}>
+    <PageBody
+      key={listing.id}
+      {...scrollProps}
+      contentContainerStyle={styles.broadsheet}
+    >
       <GestureDetector gesture={pinch} touchAction="pan-y" userSelect="text">
         <View collapsable={false}>
           <AdDateline listing={listing} />
           <OfflineStamp savedCopy={savedCopy} />
           <EditionProvider typeScale={typeScale * zoom}>
-            <AdArticle
-              key={listing.id}
-              listing={listing}
-              smart={smart}
-              removed={removed}
-            />
+            <AdArticle listing={listing} smart={smart} removed={removed} />
           </EditionProvider>
         </View>
       </GestureDetector>
       <View>
         <ZoomStepper zoom={zoom} onZoom={zoomTo} />
-        <AdFoot key={listing.id} listing={listing} removed={removed} />
+        <AdFoot listing={listing} removed={removed} />
       </View>
     </PageBody>
   );

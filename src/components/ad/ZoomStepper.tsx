@@ -20,18 +20,20 @@ export const ZoomStepper = ({
   <>
     <Rule weight="double" />
     <View style={styles.row}>
-      <Type as="control" aria-live="polite" style={styles.label}>
+      <Type as="control" style={styles.label}>
         Text size {zoom}×
       </Type>
       <IconButton
         icon={ZoomOut}
         label="Smaller text"
+        accessibilityHint={`Now ${zoom} times`}
         disabled={zoom <= ZOOM.least}
         onPress={() => onZoom(zoom - ZOOM.step)}
       />
       <IconButton
         icon={ZoomIn}
         label="Larger text"
+        accessibilityHint={`Now ${zoom} times`}
         disabled={zoom >= ZOOM.most}
         onPress={() => onZoom(zoom + ZOOM.step)}
       />

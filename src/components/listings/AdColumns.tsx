@@ -18,6 +18,7 @@ import { useSetting } from '../../hooks/useSettings';
 import { useUnits } from '../../hooks/useWhereabouts';
 import { useWindowShape } from '../../hooks/useWindowShape';
 import { type Coordinates, printedDistance } from '../../rules/distance';
+import { LoadingLines } from '../common';
 import { AdMenu } from '../pencil/AdMenu';
 import { Ink } from '../pencil/Ink';
 import { PencilHint } from '../pencil/PencilHint';
@@ -26,6 +27,9 @@ import { AdBlock, COLUMN_INSET } from './AdBlock';
 import { ColumnRules } from './ColumnRules';
 
 const MARGIN = space.md - COLUMN_INSET;
+
+/** Ads a column in the first pass. Each further pass costs a layout of the whole page. */
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
 const idOf = (listing: Listing): string => listing.id;
 
@@ -87,6 +91,7 @@ export const AdColumns = ({
         ref={list}
         testID="ad-columns"
         masonry
+        overrideProps={FIRST_DRAW}
         numColumns={columns}
         data={listings}
         renderItem={renderAd}
@@ -98,7 +103,8 @@ export const AdColumns = ({
         onEndReachedThreshold={2}
         ListHeaderComponent={hinted ? PencilHint : null}
         ListHeaderComponentStyle={styles.hint}
-        ListFooterComponent={footer}
+        ListEmptyComponent={<LoadingLines columns={columns} />}
+        ListFooterComponent={listings.length > 0 ? footer : null}
         ListFooterComponentStyle={styles.rest}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.margins}

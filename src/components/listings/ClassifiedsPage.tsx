@@ -10,7 +10,6 @@ import React, {
 } from 'react';
 import type { Category, SearchTerms } from '../../../contract';
 import { useCategories } from '../../hooks/useCategories';
-import { useColumnCount } from '../../hooks/useColumnCount';
 import { type LiveFeed, useFeed } from '../../hooks/useFeed';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useRegions } from '../../hooks/useRegions';
@@ -19,14 +18,7 @@ import { arrangementOf, SORT_NAMES } from '../../rules/arrangement';
 import { countOf } from '../../rules/money';
 import { withDots } from '../../rules/printedAd';
 import { splitQuery } from '../../rules/unwantedWords';
-import {
-  Dateline,
-  FailureState,
-  Gutter,
-  LoadingLines,
-  OfflineStamp,
-  Page,
-} from '../common';
+import { Dateline, FailureState, Gutter, OfflineStamp, Page } from '../common';
 import { AdColumns } from './AdColumns';
 import { ColumnsFoot } from './ColumnsFoot';
 import { LeftOutLine } from './LeftOutLine';
@@ -67,52 +59,53 @@ export const ClassifiedsPage = ({
   const { sort, origin } = useMemo(() => arrangementOf(terms.filters), [terms]);
   const { onRefresh } = useRefresh(feed.refresh);
   const { nameOf } = useRegions();
-  const columns = useColumnCount();
   const category = useCategories(terms.regionIds).categories?.find(
     ({ code }) => code === terms.categoryCode,
   );
   const printed = feed.printing > 0;
-  const refresh = { onRefresh, refreshing: printed && feed.refreshing };
+  const refreshing = printed && feed.refreshing;
 
   const reportPrinted = useEffectEvent(() => printed && onPrinted?.(feed));
   useEffect(() => {
     reportPrinted();
   }, [feed.listings]);
 
+  // The columns are mounted while the site answers, so that its reply has only to fill them.
   const body = (): ReactElement => {
-    if (ads.listings.length > 0) {
+    const empty = ads.listings.length === 0;
+    if (empty && feed.failure) {
+      return <FailureState message={feed.failure} onRetry={feed.refresh} />;
+    }
+    if (empty && printed && !feed.hasMore) {
       return (
-        <AdColumns
-          key={feed.printing}
-          ads={ads}
-          origin={origin}
-          footer={
-            <ColumnsFoot
-              hasMore={feed.hasMore}
-              cutShort={feed.troubles.length > 0}
-            />
-          }
-          {...refresh}
-          onEndReached={feed.loadMore}
+        <NoAds
+          terms={terms}
+          allCrossedOff={ads.leftOut.crossed > 0}
+          onChangeTerms={onChangeTerms}
         />
       );
     }
-    if (feed.failure) {
-      return <FailureState message={feed.failure} onRetry={feed.refresh} />;
-    }
-    return printed && !feed.hasMore ? (
-      <NoAds
-        terms={terms}
-        allCrossedOff={ads.leftOut.crossed > 0}
-        onChangeTerms={onChangeTerms}
+    return (
+      <AdColumns
+        key={JSON.stringify([terms, Math.max(feed.printing, 1)])}
+        ads={ads}
+        origin={origin}
+        footer={
+          <ColumnsFoot
+            hasMore={feed.hasMore}
+            cutShort={feed.troubles.length > 0}
+          />
+        }
+        refreshing={refreshing}
+        onRefresh={onRefresh}
+        onEndReached={feed.loadMore}
       />
-    ) : (
-      <LoadingLines columns={columns} />
     );
   };
 
-  return (
-    <Page>
+  // Kept as it is while pages of ads arrive.
+  const head = useMemo(
+    () => (
       <SearchHead
         title={truncate(title ?? headingOf(terms, category), {
           length: LONGEST_TITLE,
@@ -120,7 +113,7 @@ export const ClassifiedsPage = ({
         })}
         query={terms.query}
         onSearch={query => onChangeTerms({ ...terms, query })}
-        refresh={refresh}
+        refresh={{ refreshing, onRefresh }}
         chips={
           <SearchChips
             terms={terms}
@@ -130,6 +123,13 @@ export const ClassifiedsPage = ({
           />
         }
       />
+    ),
+    [category, onChangeTerms, onRefresh, refreshing, saveChip, terms, title],
+  );
+
+  return (
+    <Page>
+      {head}
       <Gutter>
         <Dateline
           left={withDots(...terms.regionIds.map(nameOf))}

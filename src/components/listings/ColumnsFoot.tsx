@@ -1,10 +1,10 @@
 /** The line under the last ad. */
 
 import React, { type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { space } from '../../config/theme';
-import { makeStyles, useEdition } from '../../hooks/useEdition';
-import { Rule, Type } from '../common';
+import { makeStyles } from '../../hooks/useEdition';
+import { Rule, Spinner, Type } from '../common';
 import { COLUMN_INSET } from './AdBlock';
 
 interface ColumnsFootProps {
@@ -18,12 +18,11 @@ export const ColumnsFoot = ({
   cutShort,
 }: ColumnsFootProps): ReactElement => {
   const styles = useStyles();
-  const { colors } = useEdition();
   return (
     <View style={styles.foot}>
       <Rule weight="double" />
       {hasMore ? (
-        <ActivityIndicator aria-label="Loading more ads" color={colors.faded} />
+        <Spinner label="Loading more ads" />
       ) : (
         <Type as="aside" tone="faded" centered>
           {cutShort ? 'That is all that has arrived.' : 'That is every ad.'}
