@@ -1,14 +1,14 @@
-/** Versioned rows over key-value storage. Writes made in one tick land together, and a failed one is kept for another try. */
+/** Versioned rows over key-value storage. Writes land in order, a slice at a time, and a failed one is kept for another try. */
 
-import { chunk } from 'es-toolkit';
+import { chunk, mapValues, partition } from 'es-toolkit';
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../platform/storage';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
-/** Few enough that decoding one batch does not hold up a frame for long. */
-const ROWS_PER_READ = 250;
+/** Few enough that encoding or decoding them does not hold up a frame for long. */
+const ROWS_PER_SLICE = 250;
 
 export interface DiskHealth {
   writeFailed: boolean;
@@ -54,29 +54,30 @@ export const createDisk = (storage: KeyValueStorage): Disk => {
   let lastSave: Promise<unknown> = Promise.resolve();
   let nextSave: Promise<void> | null = null;
 
+  const noteSaved = (slice: [string, unknown][]): void =>
+    slice
+      .filter(([key, value]) => unsaved.get(key) === value)
+      .forEach(([key]) => unsaved.delete(key));
+
   const save = async (): Promise<void> => {
     nextSave = null;
-    const batch = [...unsaved];
-    const written = batch.filter(([, value]) => value !== ERASED);
-    const erased = batch.filter(([, value]) => value === ERASED);
+    const [erased, written] = partition(
+      [...unsaved],
+      ([, value]) => value === ERASED,
+    );
     try {
       // Writing first means that a row moved to another key is never missing from both.
-      if (written.length > 0) {
-        await storage.setMany(
-          Object.fromEntries(written.map(([k, v]) => [k, encodeRow(v)])),
-        );
+      for (const slice of chunk(written, ROWS_PER_SLICE)) {
+        await storage.setMany(mapValues(Object.fromEntries(slice), encodeRow));
+        noteSaved(slice);
       }
-      if (erased.length > 0) {
-        await storage.removeMany(erased.map(([key]) => key));
+      for (const slice of chunk(erased, ROWS_PER_SLICE)) {
+        await storage.removeMany(slice.map(([key]) => key));
+        noteSaved(slice);
       }
     } catch (error) {
       health.setState({ writeFailed: true });
       throw error;
-    }
-    for (const [key, value] of batch) {
-      if (unsaved.get(key) === value) {
-        unsaved.delete(key);
-      }
     }
     if (health.getState().writeFailed) {
       health.setState({ writeFailed: false });
@@ -121,7 +122,7 @@ export const createDisk = (storage: KeyValueStorage): Disk => {
     prefixLength: number,
   ): Promise<Map<string, T>> => {
     const found = new Map<string, T>();
-    for (const batch of chunk(keys, ROWS_PER_READ)) {
+    for (const batch of chunk(keys, ROWS_PER_SLICE)) {
       const newer = new Map(unsaved);
       const rows = await fetchRows(batch);
       for (const key of batch) {

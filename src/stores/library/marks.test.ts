@@ -120,3 +120,26 @@ test('a note too long to read back is refused, and the favorite stays', async ()
   await disk.flush();
   expect((await open(storage)).listed()).toEqual(['a']);
 });
+
+test.each([1, 2, 3])(
+  'a large library joins an account in slices, and a kill after slice %i loses none of it',
+  async slices => {
+    const owner = { id: 'reader', email: 'reader@example.com' };
+    const serverTime = new Date(1_800_000_000_000).toISOString();
+    const { marks, library, disk, storage } = await open();
+    range(600).forEach(id => marks.set(sampleAd(`${id}`), 'crossed'));
+    await disk.flush();
+    const { setMany } = storage;
+    const afterEachSlice = [];
+    storage.setMany = rows =>
+      setMany(rows).then(() => afterEachSlice.push(new Map(storage.rows)));
+    await library.replica.open(owner, serverTime);
+    await disk.flush();
+    expect(afterEachSlice).toHaveLength(3);
+
+    const again = await open(memoryStorage(afterEachSlice[slices - 1]));
+    expect(again.state().byId.size).toBe(600);
+    await again.library.replica.open(owner, serverTime);
+    expect(again.library.replica.outbox().marks).toHaveLength(600);
+  },
+);

@@ -76,7 +76,7 @@ export const createReplica = (
   const marks = createLedger(disk, MARKS, countChange);
   const searches = createLedger(disk, SEARCHES, countChange);
 
-  /** The step returned runs in one tick, so its writes are stored all together or not at all. */
+  /** The step returned runs in one tick, so no change falls between two libraries. */
   const prepare = async (
     owner: Owner | null,
   ): Promise<(retime?: Retime) => void> => {
@@ -108,8 +108,9 @@ export const createReplica = (
         // Reading takes a while, and the server's time is only true now.
         const errorMs = clock.errorAgainst(serverTime);
         const commit = await prepare(owner);
-        disk.write(OWNER_KEY, owner);
         commit(clock.correct(errorMs));
+        // After the joined rows, so that a kill among them leaves the device's own library open.
+        disk.write(OWNER_KEY, owner);
       }
     },
     close: () => close(),
