@@ -22,7 +22,7 @@ export const regionSchema = z.object({
 });
 export type Region = z.infer<typeof regionSchema>;
 
-export const filterFieldSchema = z.object({
+const filterFieldSchema = z.object({
   key: z.string().regex(/^[a-z][A-Za-z0-9]*$/),
   label: z.string().min(1),
   type: z.enum(['range', 'select', 'boolean', 'text']),

@@ -3,7 +3,7 @@
  *
  * A record is an edit and a sighting. The later edit wins, and the server's wins a tie.
  * A sighting (`removed` on a mark, `lastSeenPostedAt` on a search) is what a device saw
- * on the site: the later one is kept, whichever edit wins.
+ * on the site: the later one is kept, whichever edit wins. So is a mark's later note.
  *
  * Each merge returns the `server` object itself when the device's copy adds nothing, so
  * `merged !== server` means that the server has something to learn.
@@ -41,29 +41,54 @@ export const markSighting = (mark: ListingMark): number | null =>
 export const searchSighting = (search: SavedSearch): number =>
   timeOf(search.lastSeenPostedAt);
 
-const emptyTombstone = (mark: ListingMark): ListingMark => {
-  const { observedAt, ...rest } = mark;
-  return mark.snapshot || observedAt ? { ...rest, snapshot: null } : mark;
+export const noteTime = (mark: ListingMark): number => timeOf(mark.notedAt);
+
+const without = (
+  mark: ListingMark,
+  ...fields: ('note' | 'observedAt')[]
+): ListingMark => {
+  const rest = { ...mark };
+  fields.forEach(field => delete rest[field]);
+  return rest;
 };
 
-export const mergeMark = (
-  server: ListingMark | undefined,
-  device: ListingMark,
-): ListingMark => {
-  const [winner, loser] = winnerFirst(server, device);
-  if (winner.deleted) {
-    return emptyTombstone(winner);
-  }
-  if (!winner.snapshot || !loser?.snapshot) {
-    return winner;
-  }
-  return (markSighting(loser) ?? -Infinity) > (markSighting(winner) ?? Infinity)
+const withLaterNote = (winner: ListingMark, loser: ListingMark): ListingMark =>
+  noteTime(loser) > noteTime(winner)
+    ? {
+        ...without(winner, 'note'),
+        ...(loser.note && !loser.deleted && { note: loser.note }),
+        notedAt: loser.notedAt,
+      }
+    : winner;
+
+const withLaterSighting = (
+  winner: ListingMark,
+  loser: ListingMark,
+): ListingMark =>
+  winner.snapshot &&
+  loser.snapshot &&
+  (markSighting(loser) ?? -Infinity) > (markSighting(winner) ?? Infinity)
     ? {
         ...winner,
         snapshot: { ...winner.snapshot, removed: loser.snapshot.removed },
         ...(loser.observedAt && { observedAt: loser.observedAt }),
       }
     : winner;
+
+/** `notedAt` stays, so that an older copy cannot give the note back to a new mark. */
+const emptiedIfDeleted = (mark: ListingMark): ListingMark =>
+  mark.deleted && (mark.snapshot || mark.observedAt || mark.note)
+    ? { ...without(mark, 'observedAt', 'note'), snapshot: null }
+    : mark;
+
+export const mergeMark = (
+  server: ListingMark | undefined,
+  device: ListingMark,
+): ListingMark => {
+  const [winner, loser] = winnerFirst(server, device);
+  return emptiedIfDeleted(
+    loser ? withLaterSighting(withLaterNote(winner, loser), loser) : winner,
+  );
 };
 
 export const mergeSearch = (

@@ -24,6 +24,8 @@ export const markSchema = z.object({
   /** When a device last saw `snapshot.removed` change. Not an edit. */
   observedAt: instantSchema.optional(),
   note: z.string().max(MAX_NOTE_LENGTH).optional(),
+  /** When the note was last written or cleared. */
+  notedAt: instantSchema.optional(),
 });
 export type ListingMark = z.infer<typeof markSchema>;
 export type MarkKind = ListingMark['kind'];

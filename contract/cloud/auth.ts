@@ -26,7 +26,7 @@ const newPasswordSchema = z
   .max(MAX_PASSWORD_LENGTH, tooLong);
 
 /** Takes a code as people copy it: any case, any spaces or dashes, O for 0, I or L for 1. */
-export const recoveryCodeSchema = z
+const recoveryCodeSchema = z
   .string('Enter your recovery code')
   .overwrite(typed =>
     typed

@@ -2,7 +2,12 @@
 
 import { z } from 'zod';
 import { instantSchema } from '../fields';
-import { markSchema, savedSearchSchema } from '../records';
+import {
+  type ListingMark,
+  markSchema,
+  type SavedSearch,
+  savedSearchSchema,
+} from '../records';
 
 const recordBatchSchema = z.object({
   marks: z.array(markSchema),
@@ -10,6 +15,15 @@ const recordBatchSchema = z.object({
 });
 export type RecordBatch = z.infer<typeof recordBatchSchema>;
 export type CollectionName = keyof RecordBatch;
+export type SyncedRecord = RecordBatch[CollectionName][number];
+
+export const isMark = (record: SyncedRecord): record is ListingMark =>
+  'listingId' in record;
+
+export const asBatch = (records: SyncedRecord[]): RecordBatch => ({
+  marks: records.filter(isMark),
+  searches: records.filter((record): record is SavedSearch => !isMark(record)),
+});
 
 /** GET /sync. `since` is an earlier reply's `cursor`; without it, everything is sent. */
 export const pullQuerySchema = z.object({ since: instantSchema.optional() });
@@ -29,7 +43,7 @@ export const pushEnvelopeSchema = z.object({
 });
 export type PushEnvelope = z.infer<typeof pushEnvelopeSchema>;
 
-export const refusedRecordSchema = z.object({
+const refusedRecordSchema = z.object({
   collection: recordBatchSchema.keyof(),
   /** Its place in the array that was sent. */
   index: z.int().nonnegative(),

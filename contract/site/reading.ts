@@ -12,7 +12,7 @@ import { categorySchema, listingSchema, regionSchema } from '../listing';
 import { filtersSchema, MAX_QUERY_LENGTH } from '../records';
 
 export const MAX_PAGE_SIZE = 120;
-export const MAX_REPLY_LENGTH = 10_000;
+const MAX_REPLY_LENGTH = 10_000;
 
 /** GET /regions */
 export const regionsReplySchema = z.object({ regions: z.array(regionSchema) });

@@ -15,7 +15,7 @@ export const SITE_REFUSAL_STATUS = {
 } as const;
 export type SiteRefusalCode = keyof typeof SITE_REFUSAL_STATUS;
 
-export const rejectionSchema = z.object({
+const rejectionSchema = z.object({
   /** A key of the request, such as `title` or `attributes.year`; null for the whole of it. */
   field: z.string().nullable(),
   message: z.string(),

@@ -1,19 +1,20 @@
 /** The stand-in's sync, callable without HTTP: the merge rule applied to maps. */
 
 import {
+  asBatch,
   DEFAULT_QUOTAS,
   PULL_PAGE_BYTES,
   PULL_PAGE_RECORDS,
   type PullReply,
   type PushEnvelope,
   type PushReply,
+  type SyncedRecord,
 } from '../../contract/cloud';
 import { serverEditStands } from '../../contract/merge';
 import { COLLECTIONS } from '../../server/src/sync/collections';
 import {
   refusedForRoom,
   screenPush,
-  toBatch,
   withRecord,
   type Change,
 } from '../../server/src/sync/screening';
@@ -68,7 +69,7 @@ export const createMemorySync = ({
       }
       const cursor = page.at(-1)?.cursor ?? ledger.cursor;
       return {
-        ...toBatch(page),
+        ...asBatch(page.map(row => row.record)),
         cursor: iso(cursor),
         hasMore: cursor < ledger.cursor,
         serverTime: iso(now()),
@@ -81,7 +82,7 @@ export const createMemorySync = ({
       const { changes, refused } = screenPush(batch, now());
       const cursor = Math.max(ledger.cursor + 1, Math.floor(now()));
       const hasRoom = ledger.bytes < quotaBytes;
-      const standing: Change[] = [];
+      const standing: SyncedRecord[] = [];
 
       for (const sent of changes) {
         const key = `${sent.collection} ${sent.id}`;
@@ -95,7 +96,7 @@ export const createMemorySync = ({
           continue;
         }
         if (stored && serverEditStands(stored.record, sent.record)) {
-          standing.push(merged);
+          standing.push(merged.record);
         }
         if (merged.record !== stored?.record) {
           ledger.rows.delete(key);
@@ -104,7 +105,7 @@ export const createMemorySync = ({
           ledger.bytes += growth;
         }
       }
-      return { ...toBatch(standing), refused, serverTime: iso(now()) };
+      return { ...asBatch(standing), refused, serverTime: iso(now()) };
     },
 
     forget: accountId => {

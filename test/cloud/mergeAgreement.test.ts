@@ -28,6 +28,7 @@ const mark = fc
       deleted: fc.nat(3).map(roll => roll === 0),
       observedAt: instant,
       note: label,
+      notedAt: instant,
     },
     { requiredKeys: ['listingId', 'kind', 'snapshot', 'updatedAt', 'deleted'] },
   )

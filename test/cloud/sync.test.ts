@@ -22,6 +22,16 @@ describeBothClouds('sync', {}, cloud => {
     expect(await tablet.pull()).toMatchObject({ ...batch, hasMore: false });
   });
 
+  it.each(['', '2020-01-01T02:00:00+02:00'])(
+    'takes `since=%s` as it is typed into an address',
+    async since => {
+      const phone = await cloud.register();
+      await phone.push({ marks: [aMark()] });
+      const { body } = await phone.send('GET', `/sync?since=${since}`);
+      expect(body.marks).toEqual([aMark()]);
+    },
+  );
+
   it('sends what arrived after the cursor, however old its stamp', async () => {
     const phone = await cloud.register();
     const empty = await phone.pull();

@@ -58,6 +58,14 @@ describeBothClouds('the limits of sync', { quotas }, cloud => {
     expect((await phone.pull()).marks).toEqual([aMark()]);
   });
 
+  it('refuses a note stamped so late that none could follow it', async () => {
+    const phone = await cloud.register();
+    const marks = [aMark({ notedAt: '9999-12-31T23:59:59.999Z' })];
+    expect((await phone.push({ marks })).refused).toMatchObject([
+      { field: 'notedAt' },
+    ]);
+  });
+
   it('does not take brackets in text for nesting', async () => {
     const phone = await cloud.register();
     const snapshot = aListing({

@@ -5,12 +5,12 @@
  */
 
 import type { Sequelize } from 'sequelize';
+import { asBatch, type SyncedRecord } from '../../../contract/cloud';
 import { serverEditStands } from '../../../contract/merge';
-import { COLLECTIONS, type SyncedRecord } from '../sync/collections';
+import { COLLECTIONS } from '../sync/collections';
 import {
   refusedForRoom,
   screenPush,
-  toBatch,
   withRecord,
   type Change,
 } from '../sync/screening';
@@ -60,12 +60,8 @@ export const createPostgresPush = (
       attempts = retries;
     } while (attempts.length > 0);
 
-    const copies = [...standing].map(([{ collection }, record]) => ({
-      collection,
-      record,
-    }));
     return {
-      ...toBatch(copies),
+      ...asBatch([...standing.values()]),
       refused,
       serverTime: new Date().toISOString(),
     };

@@ -45,6 +45,7 @@ export const createRecordWriter = (
       rows.map(row => JSON.stringify(row.id)),
       rows.map(row => Date.parse(row.record.updatedAt)),
       rows.map(row => COLLECTIONS[row.collection].sighting(row.record)),
+      rows.map(row => COLLECTIONS[row.collection].noteTime(row.record)),
       writes.map(write => write.mergedFrom),
       // Lines, because an array would have every quote escaped and unescaped.
       rows.map(row => row.json).join('\n'),

@@ -1,27 +1,22 @@
 /** Marks and saved searches behind one shape, so that sync treats both alike. */
 
 import { z } from 'zod';
-import {
-  markSchema,
-  savedSearchSchema,
-  type ListingMark,
-  type SavedSearch,
-} from '../../../contract';
-import type { CollectionName } from '../../../contract/cloud';
+import { markSchema, savedSearchSchema } from '../../../contract';
+import type { CollectionName, SyncedRecord } from '../../../contract/cloud';
 import {
   markSighting,
   mergeMark,
   mergeSearch,
+  noteTime,
   searchSighting,
 } from '../../../contract/merge';
-
-export type SyncedRecord = ListingMark | SavedSearch;
 
 interface Collection {
   idField: string;
   read(sent: object): z.ZodSafeParseResult<SyncedRecord>;
   merge(server: SyncedRecord | undefined, device: SyncedRecord): SyncedRecord;
   sighting(record: SyncedRecord): number | null;
+  noteTime(record: SyncedRecord): number | null;
 }
 
 const compiledMark = z.compile(markSchema);
@@ -37,11 +32,13 @@ export const COLLECTIONS: Record<CollectionName, Collection> = {
       ),
     merge: mergeMark,
     sighting: markSighting,
+    noteTime,
   },
   searches: {
     idField: 'id',
     read: sent => compiledSearch.safeParse(sent),
     merge: mergeSearch,
     sighting: searchSighting,
+    noteTime: () => null,
   },
 };

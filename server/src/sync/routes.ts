@@ -15,6 +15,12 @@ const sendJson = (response: Response, text: string): void => {
     .end(text);
 };
 
+/** An offset's plus sign that was not escaped arrives as a space. */
+const sinceIn = ({ query: { since = '' } }: Request): string | undefined =>
+  checked(pullQuerySchema, {
+    since: String(since).replace(' ', '+') || undefined,
+  }).since;
+
 export const syncRoutes = (
   store: SyncStore,
   tokens: Tokens,
@@ -32,8 +38,7 @@ export const syncRoutes = (
   return Router()
     .get('/sync', async (request, response) => {
       const caller = await admit(request);
-      const { since } = checked(pullQuerySchema, request.query);
-      sendJson(response, await store.pull(caller, since));
+      sendJson(response, await store.pull(caller, sinceIn(request)));
     })
     .put('/sync', async (request, response) => {
       const caller = await admit(request);

@@ -8,15 +8,20 @@ import {
   MAX_STAMP_LEAD_YEARS,
   type CollectionName,
   type PushEnvelope,
-  type RecordBatch,
   type RefusedRecord,
+  type SyncedRecord,
 } from '../../../contract/cloud';
 import { firstFault } from '../refusal';
-import { COLLECTIONS, type SyncedRecord } from './collections';
+import { COLLECTIONS } from './collections';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 /** The stamps that decide a merge. */
-const STAMPS = ['updatedAt', 'observedAt', 'lastSeenPostedAt'] as const;
+const STAMPS = [
+  'updatedAt',
+  'observedAt',
+  'notedAt',
+  'lastSeenPostedAt',
+] as const;
 
 /** An acceptable record, in the form in which it is stored. */
 export interface Change {
@@ -124,14 +129,3 @@ export const refusedForRoom = (change: Change): RefusedRecord => ({
   field: null,
   message: 'Your cloud account is full. Remove some favorites to make room.',
 });
-
-export const toBatch = (
-  entries: Pick<Change, 'collection' | 'record'>[],
-): RecordBatch => {
-  const batch: Record<CollectionName, SyncedRecord[]> = {
-    marks: [],
-    searches: [],
-  };
-  entries.forEach(({ collection, record }) => batch[collection].push(record));
-  return batch as RecordBatch;
-};

@@ -1,27 +1,17 @@
 /** Cuts the queue into requests that the server will take. */
 
-import type { ListingMark, SavedSearch } from '../../../contract';
 import {
+  isMark,
   MAX_PUSH_RECORDS,
   MAX_RECORD_LENGTH,
-  type RecordBatch,
+  type SyncedRecord,
 } from '../../../contract/cloud';
-
-export type SyncedRecord = ListingMark | SavedSearch;
 
 /** In characters of JSON. Far below the server's limit, so a dropped connection wastes little. */
 const BATCH_LENGTH = MAX_RECORD_LENGTH;
 
-const isMark = (record: SyncedRecord): record is ListingMark =>
-  'listingId' in record;
-
 export const titleOf = (record: SyncedRecord): string =>
   isMark(record) ? record.snapshot?.title ?? 'An unmarked ad' : record.name;
-
-export const asBatch = (records: SyncedRecord[]): RecordBatch => ({
-  marks: records.filter(isMark),
-  searches: records.filter((record): record is SavedSearch => !isMark(record)),
-});
 
 /** Lazy, since measuring a long queue at once would hold up the screen. */
 export function* packBatches(

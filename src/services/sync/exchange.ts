@@ -1,14 +1,18 @@
 /** One round with the server: send what is waiting, then fetch what changed. */
 
 import { chunk } from 'es-toolkit';
-import type { RecordBatch } from '../../../contract/cloud';
+import {
+  asBatch,
+  type RecordBatch,
+  type SyncedRecord,
+} from '../../../contract/cloud';
 import { keepDeviceFields } from '../../../contract/merge';
 import type { Disk } from '../../stores/disk';
 import type { Replica } from '../../stores/library';
 import type { CloudApi } from '../cloud/api';
 import type { Authorized } from '../cloud/session';
 import { RequestFailure } from '../http';
-import { asBatch, packBatches, titleOf, type SyncedRecord } from './batches';
+import { packBatches, titleOf } from './batches';
 
 /** A change that the server would not take. It stays on the device, and in the queue. */
 export interface RefusedChange {

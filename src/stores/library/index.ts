@@ -10,12 +10,7 @@ import { createSearches, type Searches } from './searches';
 export type { LiveMark, MarksState } from './markIndex';
 export type { Marks } from './marks';
 export type { Replica } from './replica';
-export type {
-  NewSearch,
-  SearchCheck,
-  Searches,
-  SearchesState,
-} from './searches';
+export type { NewSearch, SearchesState } from './searches';
 
 export interface Library {
   /** Must finish before anything is changed. */

@@ -53,7 +53,7 @@ export const createMarks = (
       const isNews = listing.removed !== (previous?.snapshot.removed ?? false);
       ledger.submit([
         edited({
-          ...previous,
+          ...ledger.get(listing.id),
           ...(isNews && { observedAt: clock.stamp(previous?.observedAt) }),
           listingId: listing.id,
           kind,
@@ -69,9 +69,7 @@ export const createMarks = (
   const clear: Marks['clear'] = (...listingIds) => {
     const tombstones = listingIds
       .flatMap(listingId => find(listingId) ?? [])
-      .map(({ listingId, kind, createdAt }) =>
-        edited({ listingId, kind, createdAt, snapshot: null, deleted: true }),
-      );
+      .map(mark => mergeMark(mark, edited({ ...mark, deleted: true })));
     ledger.submit(tombstones);
   };
 
@@ -88,7 +86,11 @@ export const createMarks = (
       const note = text.trim();
       if (mark && (mark.note ?? '') !== note) {
         ledger.submit([
-          edited(note ? { ...mark, note } : omit(mark, ['note'])),
+          edited({
+            ...omit(mark, ['note']),
+            ...(note && { note }),
+            notedAt: clock.stamp(mark.notedAt),
+          }),
         ]);
       }
     },

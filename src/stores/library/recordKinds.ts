@@ -37,6 +37,7 @@ export const MARKS: RecordKind<ListingMark> = {
     createdAt: retime(mark.createdAt),
     updatedAt: retime(mark.updatedAt),
     ...(mark.observedAt && { observedAt: retime(mark.observedAt) }),
+    ...(mark.notedAt && { notedAt: retime(mark.notedAt) }),
   }),
 };
 

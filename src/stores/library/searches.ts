@@ -11,9 +11,7 @@ import type { Ledger } from './ledger';
 
 export type NewSearch = SearchTerms &
   Pick<SavedSearch, 'name' | 'alertsOn' | 'lastSeenPostedAt'>;
-export type SearchCheck = Partial<
-  Pick<SavedSearch, 'newCount' | 'lastCheckedAt'>
->;
+type SearchCheck = Partial<Pick<SavedSearch, 'newCount' | 'lastCheckedAt'>>;
 
 export interface SearchesState {
   /** Last saved first. An edit does not move a search. */
@@ -117,13 +115,7 @@ export const createSearches = (
           ledger.annotate({ ...search, newCount: 0 });
         }
       }),
-    noteCheck: (id, { newCount, lastCheckedAt }) =>
-      withLive(id, search =>
-        ledger.annotate({
-          ...search,
-          newCount: newCount ?? search.newCount,
-          ...(lastCheckedAt !== undefined && { lastCheckedAt }),
-        }),
-      ),
+    noteCheck: (id, check) =>
+      withLive(id, search => ledger.annotate({ ...search, ...check })),
   };
 };

@@ -11,6 +11,7 @@ import type { Device } from './device';
 /** A corrected clock can be as late as the slowest reply, so closer acts count as simultaneous. */
 const SIMULTANEOUS_MS = REQUEST_TIMEOUT_MS + 3000;
 const GONE = 'gone';
+const NO_NOTE = 'no note';
 
 interface Act {
   /** An e-mail address, or the device's name while it is signed out. */
@@ -25,13 +26,21 @@ interface Act {
   replaced?: boolean;
 }
 
+interface Shown {
+  edit: string;
+  version: string;
+  sighting: string;
+  note?: string;
+}
+
 /** All that a device shows and must share, by id. */
 export const shownOn = ({ app }: Device) =>
-  new Map<string, { edit: string; version: string; sighting: string }>([
+  new Map<string, Shown>([
     ...[...app.marks.store.getState().byId.values()].map(mark => [
       mark.listingId,
       {
-        edit: `${mark.kind} ${mark.snapshot.body} ${mark.note}`,
+        edit: `${mark.kind} ${mark.snapshot.body}`,
+        note: mark.note ?? NO_NOTE,
         version: mark.updatedAt,
         sighting: String(mark.snapshot.removed),
       },
@@ -51,6 +60,7 @@ export const createHistory = (now: () => number) => {
     edits: [] as Act[],
     removals: [] as Act[],
     reads: [] as Act[],
+    notes: [] as Act[],
   };
   let clocksHeld = true;
 
@@ -63,6 +73,13 @@ export const createHistory = (now: () => number) => {
   });
   const about = (list: Act[], { owner, id }: Pick<Act, 'owner' | 'id'>) =>
     list.filter(each => each.owner === owner && each.id === id);
+
+  const enter = (list: Act[], next: Act, wasSeen: (act: Act) => boolean) => {
+    for (const earlier of about(list, next)) {
+      earlier.replaced ||= wasSeen(earlier) || earlier.device === next.device;
+    }
+    list.push(next);
+  };
 
   /** The values of the acts that nothing came clearly after. */
   const lastOf = (list: Act[]) =>
@@ -83,12 +100,19 @@ export const createHistory = (now: () => number) => {
         return;
       }
       const edit = act(device, changedId, after?.edit ?? GONE);
-      for (const earlier of about(acts.edits, edit)) {
-        const wasSeen =
-          earlier.value === before?.edit && earlier.version === before.version;
-        earlier.replaced ||= wasSeen || earlier.device === device.name;
+      enter(
+        acts.edits,
+        { ...edit, version: after?.version },
+        ({ value, version }) =>
+          value === before?.edit && version === before.version,
+      );
+      if (before && after && before.note !== after.note) {
+        enter(
+          acts.notes,
+          { ...edit, value: after.note },
+          ({ value }) => value === before.note && value !== NO_NOTE,
+        );
       }
-      acts.edits.push({ ...edit, version: after?.version });
     },
     sawRemoved: (device: Device, id: string, removed: boolean) =>
       acts.removals.push(act(device, id, String(removed))),
@@ -122,8 +146,8 @@ export const createHistory = (now: () => number) => {
       const shown = shownOn(device);
       const edited = acts.edits.filter(edit => edit.owner === owner);
       for (const id of new Set([...shown.keys(), ...edited.map(e => e.id)])) {
-        const { edit = GONE, sighting } = shown.get(id) ?? {};
-        const [edits, removals, reads] = Object.values(acts).map(list =>
+        const { edit = GONE, sighting, note } = shown.get(id) ?? {};
+        const [edits, removals, reads, notes] = Object.values(acts).map(list =>
           about(list, { owner, id }),
         );
         const expectAmong = (value: string, allowed: string[]) =>
@@ -142,9 +166,13 @@ export const createHistory = (now: () => number) => {
               .slice(-1),
           );
         }
-        // A tombstone has no snapshot, so it may take a sighting with it.
-        if (removals.length > 0 && edits.every(({ value }) => value !== GONE)) {
+        // A tombstone has no snapshot and no note, so it may take either with it.
+        const wasUnmarked = edits.some(({ value }) => value === GONE);
+        if (removals.length > 0 && !wasUnmarked) {
           expectAmong(sighting, lastOf(removals));
+        }
+        if (note && (note !== NO_NOTE || (notes.length > 0 && !wasUnmarked))) {
+          expectAmong(note, lastOf(notes));
         }
       }
     },

@@ -80,9 +80,8 @@ const PEOPLE: Record<string, [number, Move]> = {
     3,
     (world, device) => {
       const id = someAd(world);
-      world.history.edit(device, id, () =>
-        device.app.marks.setNote(id, world.nextTag()),
-      );
+      const note = world.dice.datatype.boolean(0.8) ? world.nextTag() : '';
+      world.history.edit(device, id, () => device.app.marks.setNote(id, note));
     },
   ],
   seeAdComeOrGo: [
