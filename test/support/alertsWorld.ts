@@ -72,7 +72,8 @@ export const alertsWorld = () => {
       /** Prints the first page of each region that answers, as the screen would. */
       open: async (request = {}) => {
         const { id, regionIds } = search();
-        const asked = { ...pageRequestOf(search(), Date.now()), ...request };
+        const today = alerts.unreadSince(search()) ?? Date.now();
+        const asked = { ...pageRequestOf(search(), today), ...request };
         const pages = await Promise.all(
           regionIds.map(each =>
             services.site.search(each, asked).catch(() => null),
@@ -86,6 +87,7 @@ export const alertsWorld = () => {
           liveRegionIds: regionIds.filter((_, at) => pages[at]),
           failedRegionIds: regionIds.filter((_, at) => !pages[at]),
         });
+        return ads;
       },
     };
   };

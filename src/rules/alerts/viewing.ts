@@ -1,6 +1,6 @@
 /** What opening a saved search settles: only what the reader had the chance to see. */
 
-import type { Listing } from '../../../contract';
+import type { Listing, SearchTerms } from '../../../contract';
 import {
   newsTo,
   postedMsOf,
@@ -22,9 +22,13 @@ export interface Viewing {
 }
 
 /** The time after which every match was printed. Null for part of a list in any order but the newest first. */
-const bottomOf = ({ ads, hasMore }: Viewing): number | null => {
+const bottomOf = (
+  { ads, hasMore }: Viewing,
+  { filters }: SearchTerms,
+): number | null => {
   if (!hasMore) {
-    return 0;
+    // A list that ends at midnight says nothing of the ads before it.
+    return filters.postedToday ? null : 0;
   }
   const times = ads.map(postedMsOf);
   const byTime = times.every((time, at) => time <= (times[at - 1] ?? time));
@@ -34,9 +38,10 @@ const bottomOf = ({ ads, hasMore }: Viewing): number | null => {
 export const afterViewing = (
   tally: SearchTally,
   viewing: Viewing,
+  terms: SearchTerms,
   now: number,
 ): SearchTally => {
-  const bottom = bottomOf(viewing);
+  const bottom = bottomOf(viewing, terms);
   const printed = new Set(viewing.ads.map(ad => ad.id));
   let { lastSeenMs } = tally;
 

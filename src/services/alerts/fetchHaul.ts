@@ -30,10 +30,9 @@ export const fetchHaul = async (
     ...pageRequestOf(terms, Date.now()),
     sort: 'newest',
     limit: MAX_PAGE_SIZE,
+    // In place of "Posted today", which every new ad met on its own day.
+    postedSince: since > 0 ? new Date(since).toISOString() : undefined,
   };
-  if (since > (Date.parse(request.postedSince ?? '') || 0)) {
-    request.postedSince = new Date(since).toISOString();
-  }
 
   const ads: Listing[] = [];
   let cursor: string | undefined;

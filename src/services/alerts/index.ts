@@ -2,6 +2,8 @@
 
 import { millisecondsInMinute } from 'date-fns/constants';
 import { difference } from 'es-toolkit';
+import type { SearchTerms } from '../../../contract';
+import { unreadIn } from '../../rules/alerts/searchTally';
 import { sameTerms } from '../../rules/alerts/terms';
 import { afterViewing, type Viewing } from '../../rules/alerts/viewing';
 import { type AlertStores, createAlertStores } from '../../stores/alerts';
@@ -25,6 +27,8 @@ export interface Alerts
     Pick<Announcer, 'permission' | 'askPermission'> {
   /** The reader has the search open, and these ads are on the page. */
   noteViewing(searchId: string, viewing: Viewing): void;
+  /** When the oldest unread match of these terms was posted. "Posted today" must reach back to its day. */
+  unreadSince(terms: SearchTerms): number | undefined;
 }
 
 const hasNewTerms = (now: SearchesState, before: SearchesState): boolean =>
@@ -67,12 +71,21 @@ export const createAlerts = (
     askPermission: announcer.askPermission,
 
     noteViewing: (searchId, viewing) => {
-      book.amend(searchId, tally => afterViewing(tally, viewing, Date.now()));
+      book.amend(searchId, (tally, search) =>
+        afterViewing(tally, viewing, search, Date.now()),
+      );
       if (viewing.fromTop && viewing.liveRegionIds.length > 0) {
         searches.noteCheck(searchId, {
           lastCheckedAt: new Date().toISOString(),
         });
       }
+    },
+
+    unreadSince: terms => {
+      const entry = book
+        .entries()
+        .find(({ search }) => sameTerms(search, terms));
+      return entry && unreadIn(entry.tally).at(-1)?.postedMs;
     },
 
     load: async () => {

@@ -46,6 +46,7 @@ const play = async history => {
         liveRegionIds: ['sfbay'],
         failedRegionIds: [],
       },
+      EVERYTHING,
       clock,
     ).regions.sfbay;
   };

@@ -38,6 +38,24 @@ describe('requests', () => {
     expect(phone.badge()).toBe(200);
   });
 
+  test('searches do not wait behind a slow recheck of favorites', async () => {
+    await phone.save();
+    const vespa = post({ title: 'Vespa' });
+    phone.library.marks.set(vespa, 'favorite');
+    setClock('16:00');
+    let catchingUp;
+    const answer = await new Promise(asked => {
+      phone.site.listing = () => new Promise(asked);
+      catchingUp = phone.alerts.catchUp();
+    });
+
+    post();
+    await phone.alerts.checkNow();
+    expect(phone.badge()).toBe(1);
+    answer(vespa);
+    await catchingUp;
+  });
+
   test('only a few are out at once', async () => {
     await saveMany(4, { regionIds: FIVE_REGIONS });
     const { search } = phone.site;

@@ -1,4 +1,4 @@
-/** A round is a sync, then the searches, then the favorites. One runs at a time. */
+/** A round is a sync, then the searches, then the favorites. Rounds take turns. */
 
 import pLimit from 'p-limit';
 import { regionsWhere } from '../../rules/alerts/searchTally';
@@ -41,6 +41,8 @@ export const createRounds = ({
   watch,
 }: RoundNeeds): Rounds => {
   const inTurn = pLimit(1);
+  // Hundreds of favorites take minutes, which the next round's searches must not wait for.
+  const favoritesInTurn = pLimit(1);
   const mayAsk = (): boolean =>
     core.connectivity.getState().online && !checker.mustWait();
   const isDueNow = (lastCheckedAt: string | null): boolean =>
@@ -66,18 +68,23 @@ export const createRounds = ({
       core.cloud.sync.now().then(proceed, proceed);
     });
 
-  const checkFavorites = async (
-    due: boolean,
+  const checkFavorites = (
+    isTime: (lastCheckedAt: string | null) => boolean,
     deadline?: AbortSignal,
-  ): Promise<void> => {
-    if (due && mayAsk() && !deadline?.aborted) {
-      await watch.recheck(deadline);
-      pace.update({ favoritesCheckedAt: new Date().toISOString() });
-    }
-    if (!announcer.isQuietNow()) {
-      await watch.announceDrops();
-    }
-  };
+  ): Promise<void> =>
+    favoritesInTurn(async () => {
+      if (
+        isTime(pace.get().favoritesCheckedAt) &&
+        mayAsk() &&
+        !deadline?.aborted
+      ) {
+        await watch.recheck(deadline);
+        pace.update({ favoritesCheckedAt: new Date().toISOString() });
+      }
+      if (!announcer.isQuietNow()) {
+        await watch.announceDrops();
+      }
+    });
 
   const isSearchDue = ({ search }: Entry): boolean =>
     search.alertsOn && isDueNow(search.lastCheckedAt);
@@ -95,25 +102,27 @@ export const createRounds = ({
     regionsDue(entry).length > 0 || entry.search.newCount > 0;
 
   return {
-    wake: deadline =>
-      inTurn(async () => {
+    wake: async deadline => {
+      await inTurn(async () => {
         await syncFirst(deadline);
         await checker.check(
           errands(({ search }) => (search.alertsOn ? search.regionIds : [])),
           announcer.announce,
           deadline,
         );
-        await checkFavorites(true, deadline);
-      }),
+      });
+      await checkFavorites(() => true, deadline);
+    },
 
-    catchUp: () =>
-      inTurn(async () => {
+    catchUp: async () => {
+      await inTurn(async () => {
         if (book.entries().some(mayAnnounce)) {
           await syncFirst();
         }
         await checker.check(errands(regionsDue), announcer.announce);
-        await checkFavorites(isDueNow(pace.get().favoritesCheckedAt));
-      }),
+      });
+      await checkFavorites(isDueNow);
+    },
 
     checkNow: () =>
       inTurn(async () => {

@@ -23,7 +23,10 @@ export interface TallyBook {
   entries(): Entry[];
   /** Undefined for a search that is deleted, held or another account's. */
   find(searchId: string): Entry | undefined;
-  amend(searchId: string, change: (tally: SearchTally) => SearchTally): void;
+  amend(
+    searchId: string,
+    change: (tally: SearchTally, search: SavedSearch) => SearchTally,
+  ): void;
 }
 
 export const notificationIdOf = (searchId: string): string =>
@@ -95,7 +98,7 @@ export const createTallyBook = (
     amend: (searchId, change) => {
       const entry = find(searchId);
       if (entry) {
-        record(entry.search, change(entry.tally));
+        record(entry.search, change(entry.tally, entry.search));
       }
     },
     open: () => {
