@@ -11,6 +11,7 @@ export interface Collection<T> {
   all(): T[];
   put(id: string, record: T): void;
   remove(...ids: string[]): void;
+  removeUnless(isWanted: (id: string, record: T) => boolean): void;
 }
 
 export const createCollection = <T>(
@@ -22,6 +23,18 @@ export const createCollection = <T>(
   const store: Collection<T>['store'] = createStore(() => ({
     records: new Map<string, T>() as ReadonlyMap<string, T>,
   }));
+
+  const removeAll = (ids: string[]): void => {
+    if (ids.length === 0) {
+      return;
+    }
+    const records = new Map(store.getState().records);
+    for (const id of ids) {
+      disk.erase(prefix + id);
+      records.delete(id);
+    }
+    store.setState({ records });
+  };
 
   return {
     store,
@@ -39,13 +52,12 @@ export const createCollection = <T>(
         records: new Map(records).set(id, record),
       }));
     },
-    remove: (...ids) => {
-      const records = new Map(store.getState().records);
-      for (const id of ids) {
-        disk.erase(prefix + id);
-        records.delete(id);
-      }
-      store.setState({ records });
-    },
+    remove: (...ids) => removeAll(ids),
+    removeUnless: isWanted =>
+      removeAll(
+        [...store.getState().records]
+          .filter(([id, record]) => !isWanted(id, record))
+          .map(([id]) => id),
+      ),
   };
 };

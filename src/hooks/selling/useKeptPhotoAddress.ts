@@ -1,13 +1,17 @@
 /** Where an Image finds a photo that is kept on the device. */
 
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useServices } from '../useServices';
 
-export const useKeptPhotoAddress = (uri: string): string | undefined => {
+/** Undefined while it is looked up, and null where there is none. */
+export const useKeptPhotoAddress = (
+  uri: string | undefined,
+): string | null | undefined => {
   const { photos } = useServices().device;
-  return useQuery({
-    queryKey: ['draftPhoto', uri],
-    queryFn: () => photos.resolve(uri),
+  const { data, isError } = useQuery({
+    queryKey: ['keptPhoto', uri],
+    queryFn: uri ? () => photos.resolve(uri) : skipToken,
     staleTime: 'static',
-  }).data;
+  });
+  return uri && !isError ? data : null;
 };

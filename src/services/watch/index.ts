@@ -1,6 +1,6 @@
 /** Keeps an eye on favorites: whether each is still up, what it costs, and its photos. */
 
-import { debounce } from 'es-toolkit';
+import { debounce, noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Listing } from '../../../contract';
@@ -8,7 +8,7 @@ import { adLink } from '../../rules/links';
 import { formatPrice } from '../../rules/money';
 import { printAd } from '../../rules/printedAd';
 import { type Collection, createCollection } from '../../stores/collection';
-import type { LiveMark } from '../../stores/library';
+import type { LiveMark, MarksState } from '../../stores/library';
 import { createStoredValue } from '../../stores/storedValue';
 import type { Copy } from '../catalog';
 import type { Core, Feature } from '../core';
@@ -29,6 +29,11 @@ const REQUESTS_AT_ONCE = 4;
 const PHOTO_DELAY_MS = 1000;
 
 const roundSchema = z.object({ resumeAt: z.int().nonnegative().default(0) });
+
+const notificationIdOf = (listingId: string): string => `price/${listingId}`;
+
+const isFavorite = ({ byId }: MarksState, listingId: string): boolean =>
+  byId.get(listingId)?.kind === 'favorite';
 
 export interface Watch extends Feature {
   prices: Collection<WatchedPrice>;
@@ -114,6 +119,7 @@ export const createWatch = (core: Core): Watch => {
     const watched = priceOf(mark, prices.get(listingId));
     if (
       watched.announced ||
+      snapshot.removed ||
       watched.price === null ||
       watched.formerPrice === null
     ) {
@@ -126,12 +132,22 @@ export const createWatch = (core: Core): Watch => {
     );
     await device.notifier
       .announce(`Price drop: ${title}`, {
-        id: `price/${listingId}`,
+        id: notificationIdOf(listingId),
         body: `Now ${now}, was ${was}`,
         link: adLink(listingId),
       })
       .catch(() => prices.put(listingId, watched));
   };
+
+  /** A drop's notification goes with its favorite, so the next account to sign in does not see it. */
+  const withdrawDrops = (now: MarksState, before: MarksState): void => {
+    for (const id of prices.store.getState().records.keys()) {
+      if (isFavorite(before, id) && !isFavorite(now, id)) {
+        device.notifier.withdraw(notificationIdOf(id)).catch(noop);
+      }
+    }
+  };
+  marks.store.subscribe(withdrawDrops);
 
   return {
     prices,
@@ -151,9 +167,14 @@ export const createWatch = (core: Core): Watch => {
         photos.files.load(),
         successors.found.load(),
       ]);
+      // What was kept for a favorite outlives it until the next launch, so that Undo brings all of it back.
+      for (const rows of [prices, successors.found]) {
+        rows.removeUnless(id => isFavorite(marks.store.getState(), id));
+      }
+      photos.discardUnused();
     },
     start: () => {
-      const keepPhotos = debounce(photos.reconcile, PHOTO_DELAY_MS);
+      const keepPhotos = debounce(photos.fetchMissing, PHOTO_DELAY_MS);
       const stops = [
         marks.store.subscribe(
           (now, before) => now.favorites !== before.favorites && keepPhotos(),

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { LiveMark } from '../../stores/library';
 
 export const watchedPriceSchema = z.object({
-  /** The mark's `createdAt`. Circling the ad anew starts its history again. */
+  /** The circled ad's `updatedAt`. Circling a later version starts its history again. */
   since: z.string(),
   price: z.number().nullable(),
   formerPrice: z.number().nullable(),
@@ -16,10 +16,10 @@ export const priceOf = (
   mark: LiveMark,
   stored: WatchedPrice | undefined,
 ): WatchedPrice =>
-  stored?.since === mark.createdAt
+  stored?.since === mark.snapshot.updatedAt
     ? stored
     : {
-        since: mark.createdAt,
+        since: mark.snapshot.updatedAt,
         price: mark.snapshot.price,
         formerPrice: null,
         announced: true,

@@ -63,11 +63,6 @@ export const createSuccessors = ({ disk, library, site }: Core): Successors => {
       };
       notice((await site.search(regionId, request, deadline)).listings);
     },
-    forget: listingId =>
-      found.store
-        .getState()
-        .records.forEach(
-          (ad, goneId) => ad.id === listingId && found.remove(goneId),
-        ),
+    forget: listingId => found.removeUnless((_, ad) => ad.id !== listingId),
   };
 };
