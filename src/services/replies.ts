@@ -6,6 +6,7 @@ import type { Listing } from '../../contract';
 import { relayRequestSchema } from '../../contract/site';
 import type { HandoffResult } from '../platform';
 import { type Collection, createCollection } from '../stores/collection';
+import { joining } from '../stores/joining';
 import { createStoredValue, type StoredValue } from '../stores/storedValue';
 import type { Core, Feature } from './core';
 
@@ -47,7 +48,6 @@ export const createReplies = ({
   const unsent = createCollection(disk, 'unsent-replies', unsentSchema);
   const sentAt = createCollection(disk, 'replied', z.string());
   const habits = createStoredValue(disk, 'reply-habits', habitsSchema);
-  const sending = new Map<string, Promise<void>>();
 
   const send = async (listingId: string, letter: Letter): Promise<void> => {
     // The id changes only with the words, so sending again after a lost answer relays once.
@@ -71,13 +71,7 @@ export const createReplies = ({
         ? unsent.remove(listingId)
         : unsent.put(listingId, { ...letter, requestId: randomId() }),
 
-    relay: (listingId, letter) => {
-      const attempt =
-        sending.get(listingId) ??
-        send(listingId, letter).finally(() => sending.delete(listingId));
-      sending.set(listingId, attempt);
-      return attempt;
-    },
+    relay: joining(send),
 
     // The mail app does not say whether it sent, so the words are kept.
     mail: async (listing, to, message) => {

@@ -73,7 +73,7 @@ export const createCloudAccount = ({
     await enter(granted);
   };
 
-  const leave = async (closeLibrary: () => Promise<void>): Promise<void> =>
+  const leave = (closeLibrary: () => Promise<void>): Promise<void> =>
     changeOwner(async () => {
       await closeLibrary();
       await session.end();

@@ -11,11 +11,8 @@ import { createCloudApi } from './api';
 import { createCloudMedia, type CloudMedia } from './media';
 import { createSession, type Authorized } from './session';
 
-export { PHOTO_FIELD } from '../../../contract/cloud';
 export type { CloudAccount } from './account';
-export type { CloudMedia } from './media';
 export { cloudRefusalOf } from './refusal';
-export type { Transfer } from './transfer';
 
 export interface CloudStatus extends SyncActivity {
   /** Whose library is open. Null when nobody is signed in. */
@@ -33,6 +30,8 @@ export interface Cloud {
   /** Syncs now, after each change, on reconnecting, and again after a failure. */
   start(): Unsubscribe;
   status: StoreApi<CloudStatus>;
+  /** The account that has a session here, as far as the device knows. */
+  signedInId(): string | null;
   sync: {
     /** Resolves after one whole attempt begun no earlier than this call. Never rejects. */
     now(): Promise<void>;
@@ -84,6 +83,7 @@ export const createCloud = ({
     load: () => session.read().then(noop, noop),
     start: sync.start,
     status,
+    signedInId: () => session.store.getState().tokens?.accountId ?? null,
     sync: { now: sync.now },
     account: createCloudAccount({
       api,

@@ -88,6 +88,33 @@ test('photos that went with a deleted cloud account are uploaded again', async (
   expect(await postedWidths()).toEqual([10]);
 });
 
+test.each([
+  [
+    'made again under the same address',
+    async ({ account }) => {
+      await account.erase(CLOUD_LOGIN);
+      await account.register(CLOUD_LOGIN);
+    },
+  ],
+  [
+    'still open on this device',
+    async ({ sync }) => {
+      await fetch(`${cloud.url}/delete-account`, {
+        method: 'POST',
+        body: new URLSearchParams(CLOUD_LOGIN),
+      });
+      await sync.now();
+    },
+  ],
+])('so are they when the deleted account is %s', async (_, deleteAccount) => {
+  const { phone, id } = await writing();
+  await phone.services.cloud.account.register(CLOUD_LOGIN);
+  await phone.addPhotos(id, 10);
+  await deleteAccount(phone.services.cloud);
+  await phone.send(id);
+  expect(await postedWidths()).toEqual([10]);
+});
+
 describe('a photo is deleted', () => {
   test('with its draft, once the cloud can be reached', async () => {
     const { phone, id } = await writing();

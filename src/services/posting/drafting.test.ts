@@ -69,3 +69,19 @@ test('changes to an ad that has since ended go on as a new ad', async () => {
     ad: { price: 1, state: 'pending' },
   });
 });
+
+test.each(['active', 'expired'])(
+  'a draft of an %s ad makes no second ad once the first is back in print',
+  async state => {
+    const { id: adId } = addAd(state);
+    const phone = await signedIn(fresh);
+    const id = await phone.drafts.fromAd((await phone.ads())[0]);
+    phone.type(id, { price: '1' });
+    for (const next of ['expired', 'active']) {
+      site.controls.setAdState(adId, next);
+      await phone.ads();
+    }
+    await phone.send(id);
+    expect(await phone.ads()).toMatchObject([{ id: adId, price: 1 }]);
+  },
+);

@@ -2,12 +2,13 @@
 
 import { v4 as uuid } from 'uuid';
 import type { Unsubscribe } from '../../platform';
-import { hasEnded, type MyAd } from '../../rules/posting/standing';
+import type { MyAd } from '../../rules/posting/standing';
 import { NO_WORDING, typedWordingOf } from '../../rules/posting/wording';
 import {
   type DraftPost,
   type DraftShelf,
   isWorthKeeping,
+  tieTo,
 } from '../../stores/selling/drafts';
 import type { Core } from '../core';
 import { categoriesQuery } from '../queries';
@@ -70,7 +71,7 @@ export const createDrafting = (
     );
     return begin(uuid(), {
       accountId,
-      adId: hasEnded(ad) ? null : id,
+      ...tieTo(ad),
       regionId: posting.regionId,
       category:
         categories.find(({ code }) => code === posting.categoryCode) ?? null,

@@ -1,8 +1,12 @@
 /** Brings drafts into line with what the site turns out to hold. */
 
 import type { SiteAd } from '../../../contract/site';
-import { hasEnded } from '../../rules/posting/standing';
-import type { Attempt, DraftShelf } from '../../stores/selling/drafts';
+import {
+  asEditOf,
+  type Attempt,
+  type DraftShelf,
+  tieTo,
+} from '../../stores/selling/drafts';
 import type { Drafting } from './drafting';
 
 /** The ad that an attempt made, if it is among these. */
@@ -19,23 +23,20 @@ export const settleDrafts = (
   drafts: DraftShelf,
   { openIds, discard }: Drafting,
 ): void => {
-  for (const { id, accountId, adId, attempt, revision } of drafts.all()) {
+  for (const draft of drafts.all()) {
+    const { id, accountId, adId, endedAdId, attempt, revision } = draft;
     if (openIds.has(id)) {
       continue;
     }
     const ads = lists.get(attempt?.accountId ?? accountId ?? '') ?? [];
     const posted = attempt && adMadeBy(attempt, ads);
+    const original = ads.find(ad => ad.id === (adId ?? endedAdId));
     if (posted && attempt.revision === revision) {
       discard(id);
     } else if (posted) {
-      drafts.annotate(id, {
-        accountId: attempt.accountId,
-        adId: posted.id,
-        attempt: null,
-      });
-    } else if (ads.some(ad => ad.id === adId && hasEnded(ad))) {
-      // Its ad can no longer be edited, so the work goes on as a new one.
-      drafts.annotate(id, { adId: null });
+      drafts.annotate(id, asEditOf(posted, attempt));
+    } else if (original && tieTo(original).adId !== adId) {
+      drafts.annotate(id, tieTo(original));
     }
   }
 };

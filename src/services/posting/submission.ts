@@ -4,10 +4,12 @@ import { delay, noop } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 import type { Posting, Receipt, SiteAd } from '../../../contract/site';
 import type { Wording } from '../../rules/posting/wording';
-import type {
-  Attempt,
-  DraftPost,
-  DraftShelf,
+import { joining } from '../../stores/joining';
+import {
+  asEditOf,
+  type Attempt,
+  type DraftPost,
+  type DraftShelf,
 } from '../../stores/selling/drafts';
 import type { Core } from '../core';
 import { REQUEST_TIMEOUT_MS, RequestFailure } from '../http';
@@ -54,8 +56,6 @@ export const createSubmit = (
   { disk, site }: Core,
   { drafts, drafting, hosting, myAds, photos }: Needs,
 ): Submit => {
-  const underWay = new Map<string, Promise<Confirmation>>();
-
   /** A request holds its photos, and goes on holding them if its outcome is never known. */
   const deliver = async (
     { imageUrls }: Posting,
@@ -174,11 +174,7 @@ export const createSubmit = (
       return { ad, accountId: attempt.accountId, edited: false };
     }
     if (ad) {
-      const asEdit = {
-        accountId: attempt.accountId,
-        adId: ad.id,
-        attempt: null,
-      };
+      const asEdit = asEditOf(ad, attempt);
       drafts.annotate(id, asEdit);
       return send({ ...draft, ...asEdit }, posting);
     }
@@ -203,11 +199,5 @@ export const createSubmit = (
     return confirmation;
   };
 
-  return (draftId, wording) => {
-    const submission =
-      underWay.get(draftId) ??
-      submit(draftId, wording).finally(() => underWay.delete(draftId));
-    underWay.set(draftId, submission);
-    return submission;
-  };
+  return joining(submit);
 };

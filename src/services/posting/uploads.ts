@@ -40,12 +40,11 @@ export const createUploads = (
   const clear = (photoId: string): void =>
     store.setState(states => omit(states, [photoId]), true);
 
-  /** A cloud account that is no longer signed in may have been deleted, with its photos. */
+  /** A cloud account whose session is over may have been deleted, with its photos. */
   const mayBeGone = ({ upload }: DraftPhoto): boolean =>
     upload !== undefined &&
     (Date.now() - upload.at > TRUSTED_FOR_MS ||
-      (upload.owner !== null &&
-        upload.owner !== cloud.status.getState().email));
+      (upload.owner !== null && upload.owner !== cloud.signedInId()));
 
   const upload = async (
     draftId: string,
@@ -56,7 +55,7 @@ export const createUploads = (
     if (!connectivity.getState().online) {
       throw new RequestFailure('unreachable');
     }
-    const owner = cloud.status.getState().email;
+    const owner = cloud.signedInId();
     const form = new FormData();
     await device.photos.attach(form, PHOTO_FIELD, uri);
     const hosted = await cloud.media.upload(form, {

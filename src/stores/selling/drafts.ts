@@ -2,6 +2,8 @@
 
 import { z } from 'zod';
 import { categorySchema } from '../../../contract';
+import type { SiteAd } from '../../../contract/site';
+import { hasEnded } from '../../rules/posting/standing';
 import { isUnwritten, typedWordingSchema } from '../../rules/posting/wording';
 import { type Collection, createCollection } from '../collection';
 import type { Disk } from '../disk';
@@ -38,6 +40,8 @@ const draftSchema = z.object({
   accountId: z.string().nullable(),
   /** The ad that it changes. Null for a new ad. */
   adId: z.string().nullable(),
+  /** The ended ad that it would post again. */
+  endedAdId: z.string().optional(),
   regionId: z.string(),
   /** Kept whole, so that the form opens offline. */
   category: categorySchema.nullable(),
@@ -67,6 +71,20 @@ export const isWorthKeeping = (draft: DraftPost): boolean =>
   draft.attempt !== null ||
   (draft.revision > 0 &&
     (draft.photos.length > 0 || !isUnwritten(draft.wording)));
+
+/** An ad that has ended cannot be edited, so its draft is a new ad for as long as that lasts. */
+export const tieTo = (ad: SiteAd): Pick<DraftPost, 'adId' | 'endedAdId'> =>
+  hasEnded(ad) ? { adId: null, endedAdId: ad.id } : { adId: ad.id };
+
+/** The attempt went through after all, so what was changed since is an edit of its ad. */
+export const asEditOf = (
+  ad: SiteAd,
+  { accountId }: Attempt,
+): { accountId: string; adId: string; attempt: null } => ({
+  accountId,
+  adId: ad.id,
+  attempt: null,
+});
 
 export const createDraftShelf = (disk: Disk): DraftShelf => {
   const drafts = createCollection(disk, 'drafts', draftSchema);

@@ -1,6 +1,7 @@
 /** Requests for a site login, which the seller answers one at a time. */
 
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { joining } from '../joining';
 import type { SiteAccount } from './accounts';
 
 export interface LoginPrompt {
@@ -19,14 +20,12 @@ export const createLoginPrompts = (): LoginPrompts => {
   const store = createStore<{ waiting: LoginPrompt[] }>(() => ({
     waiting: [],
   }));
-  const answers = new Map<string | undefined, Promise<SiteAccount | null>>();
 
   const pose: LoginPrompts['ask'] = account =>
     new Promise(resolve => {
       const prompt: LoginPrompt = {
         account,
         answer: signedIn => {
-          answers.delete(account?.id);
           store.setState(({ waiting }) => ({
             waiting: waiting.filter(other => other !== prompt),
           }));
@@ -36,12 +35,5 @@ export const createLoginPrompts = (): LoginPrompts => {
       store.setState(({ waiting }) => ({ waiting: [...waiting, prompt] }));
     });
 
-  return {
-    store,
-    ask: account => {
-      const answer = answers.get(account?.id) ?? pose(account);
-      answers.set(account?.id, answer);
-      return answer;
-    },
-  };
+  return { store, ask: joining(pose, account => account?.id) };
 };
