@@ -19,6 +19,7 @@ const read = (...path: string[]): string =>
 /** Hard-wrapped lines are joined, so that they can wrap to a phone. */
 const reflow = (text: string): string =>
   text
+    .replace(/[-=]{8,}/g, '\n')
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))

@@ -6,6 +6,8 @@ import { formatPrice } from './money';
 import { tidyBody, tidyTitle } from './smartDisplay';
 
 const TEASER_LENGTH = 72;
+/** Landlords list every neighborhood that they can think of. */
+const PLACE_LENGTH = 24;
 
 export interface PrintedAd {
   title: string;
@@ -23,11 +25,11 @@ export const printedPrice = ({
   price === null ? null : formatPrice(price, currency);
 
 /** Ends at a sentence where one ends late enough, and otherwise between words. */
-const shorten = (text: string): string => {
-  if (text.length <= TEASER_LENGTH) {
+const shorten = (text: string, length: number): string => {
+  if (text.length <= length) {
     return text;
   }
-  const opening = text.slice(0, TEASER_LENGTH + 1);
+  const opening = text.slice(0, length + 1);
   const sentences = /^.{24,}[\p{L}\d)]{3}[.!?](?= )/u.exec(opening)?.[0];
   return sentences ?? `${opening.replace(/[,;:.-]* \S*$|.$/u, '')}…`;
 };
@@ -39,9 +41,9 @@ export const printAd = (listing: Listing, smart: boolean): PrintedAd => {
   return {
     title:
       (smart && tidyTitle(listing.title, listing.currency)) || listing.title,
-    teaser: shorten(teaser.replace(/\s+/g, ' ').trim()),
+    teaser: shorten(teaser.replace(/\s+/g, ' ').trim(), TEASER_LENGTH),
     price: printedPrice(listing),
-    place: listing.neighborhood?.trim() || null,
+    place: shorten(listing.neighborhood?.trim() ?? '', PLACE_LENGTH) || null,
   };
 };
 

@@ -52,6 +52,16 @@ test.describe('choosing an edition', { tag: '@browse' }, () => {
     await expect(reader.text('San Francisco Bay · London')).toBeVisible();
   });
 
+  test('a long section unfolds on a phone', async ({ reader }) => {
+    await reader.launch();
+    await reader
+      .button(/^\d+ more categories/)
+      .first()
+      .tap();
+    await reader.button(/^Boats,/).tap();
+    await expect(reader.ads().first()).toBeVisible();
+  });
+
   test('a sixth region is refused with a reason', async ({ reader }) => {
     await reader.launch();
     await reader.button('Add a region').tap();

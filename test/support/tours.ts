@@ -169,6 +169,7 @@ export const tours = {
     await goToStep(reader, 'Photos');
     await pickPhotos(reader, [await plainPhoto(140), await plainPhoto(80)]);
     await stop('Photos step');
+    await reader.context.grantPermissions(['camera']);
     await visit('Camera', 'Camera');
     await reader.button('Back').tap();
     await visit('Continue', 'Proof');

@@ -45,13 +45,14 @@ const useStyles = makeStyles(colors => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: 6,
     minHeight: size.target,
     paddingVertical: space.xs,
   },
-  label: { maxWidth: '100%' },
+  label: { maxWidth: '80%' },
   value: {
     flexDirection: 'row',
     alignItems: 'center',

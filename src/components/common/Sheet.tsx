@@ -116,6 +116,10 @@ const useStyles = makeStyles(colors => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: size.measure,
+    // At night the scrim alone does not set the sheet apart.
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.hairline,
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.paper,

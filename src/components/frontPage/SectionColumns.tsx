@@ -8,8 +8,7 @@ import { space } from '../../config/theme';
 import { makeStyles } from '../../hooks/useEdition';
 import { useWindowShape } from '../../hooks/useWindowShape';
 import { dealIntoColumns, sectionsOf } from '../../rules/categories';
-import { countOf, formatCount } from '../../rules/money';
-import { LeaderRow, Section, Type } from '../common';
+import { SectionIndex } from './SectionIndex';
 
 const NARROWEST_COLUMN = 280;
 
@@ -30,22 +29,6 @@ export const SectionColumns = ({
     3,
   );
 
-  const line = (
-    { code, name, count }: Category,
-    label: string = name,
-  ): ReactElement => (
-    <LeaderRow
-      key={code}
-      label={label}
-      spoken={count === undefined ? label : `${label}, ${countOf(count, 'ad')}`}
-      onPress={() => onOpen(code)}
-    >
-      <Type as="aside" tone="faded">
-        {count === undefined ? '›' : formatCount(count)}
-      </Type>
-    </LeaderRow>
-  );
-
   return (
     <View style={styles.columns}>
       {dealIntoColumns(sectionsOf(categories), columnCount).map(
@@ -55,10 +38,12 @@ export const SectionColumns = ({
             style={[styles.column, column > 0 && styles.ruled]}
           >
             {sections.map(section => (
-              <Section key={section.head.code} title={section.head.name}>
-                {section.categories.map(category => line(category))}
-                {line(section.head, `All ${section.head.name.toLowerCase()}`)}
-              </Section>
+              <SectionIndex
+                key={section.head.code}
+                {...section}
+                folds={columnCount === 1}
+                onOpen={onOpen}
+              />
             ))}
           </View>
         ),

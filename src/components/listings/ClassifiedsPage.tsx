@@ -8,7 +8,9 @@ import React, {
   useEffectEvent,
   useMemo,
 } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Category, SearchTerms } from '../../../contract';
+import { space } from '../../config/theme';
 import { useCategories } from '../../hooks/useCategories';
 import { type LiveFeed, useFeed } from '../../hooks/useFeed';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -18,7 +20,7 @@ import { arrangementOf, SORT_NAMES } from '../../rules/arrangement';
 import { countOf } from '../../rules/money';
 import { withDots } from '../../rules/printedAd';
 import { splitQuery } from '../../rules/unwantedWords';
-import { Dateline, FailureState, Gutter, OfflineStamp, Page } from '../common';
+import { Dateline, FailureState, OfflineStamp, Page } from '../common';
 import { AdColumns } from './AdColumns';
 import { ColumnsFoot } from './ColumnsFoot';
 import { LeftOutLine } from './LeftOutLine';
@@ -130,7 +132,7 @@ export const ClassifiedsPage = ({
   return (
     <Page>
       {head}
-      <Gutter>
+      <ScrollView style={styles.lines}>
         <Dateline
           left={withDots(...terms.regionIds.map(nameOf))}
           right={withDots(
@@ -141,8 +143,18 @@ export const ClassifiedsPage = ({
         <LeftOutLine leftOut={ads.leftOut} />
         {printed && <OfflineStamp savedCopy={feed.savedCopy} />}
         {printed && <RegionBanners feed={feed} />}
-      </Gutter>
+      </ScrollView>
       {body()}
     </Page>
   );
 };
+
+const styles = StyleSheet.create({
+  // However many regions are in trouble, their banners leave room for the ads.
+  lines: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '35%',
+    paddingHorizontal: space.md,
+  },
+});
