@@ -27,6 +27,10 @@ export const headingOf = (from: Point, to: Point): number =>
 export const turnBetween = (from: number, to: number): number =>
   ((to - from + 540) % 360) - 180;
 
+/** Of a triangle. Clockwise is positive. */
+export const areaOf = (a: Point, b: Point, c: Point): number =>
+  ((b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x)) / 2;
+
 /** Measures each item against the one after it. */
 export const mapSteps = <Item, Result>(
   items: readonly Item[],

@@ -58,6 +58,15 @@ describe('a circle', () => {
   });
 
   test.each([
+    ['a flick outward', { x: 190, y: 440 }],
+    ['a curl through its middle', { x: 80, y: 360 }],
+  ])('may end with %s', (_, end) => {
+    expect(recognizeStroke([...ovalIn(square, { from: 0 }), end])).toBe(
+      'circle',
+    );
+  });
+
+  test.each([
     [180, 'none'],
     [270, 'none'],
     [300, 'none'],
@@ -93,6 +102,13 @@ describe('a Z', () => {
     ['a short top', [[0.4, 0], [0.8, 0], [0, 1], [1, 1]]],
   ])('may have %s', (_, corners) => {
     expect(recognizeStroke(linesIn(square, corners))).toBe('z');
+  });
+
+  test('may be wide, with bars that run downhill', () => {
+    const wide = { ...square, width: 300, height: 70 };
+    // prettier-ignore
+    const corners = [[0, 0], [0.55, 0.45], [0.1, 0.55], [1, 1]];
+    expect(recognizeStroke(linesIn(wide, corners))).toBe('z');
   });
 });
 
@@ -139,6 +155,8 @@ describe('no mark is made by', () => {
     ['a 3', [[0, 0], [1, 0.2], [0.2, 0.5], [1, 0.8], [0, 1]]],
     ['a V', [[0, 0], [0.5, 1], [1, 0]]],
     ['a figure of eight', [[0, 0], [1, 1], [0, 1], [1, 0], [0, 0]]],
+    ['an x in one stroke', [[0, 0], [1, 1], [1, 0], [0, 1]]],
+    ['a question mark', [[0.2, 0.1], [0.7, 0.1], [0.4, 0.6], [0.65, 1]]],
     ['a looped l', [[0, 1], [0.7, 0.3], [0.5, 0], [0.3, 0.3], [1, 1]]],
   ])('%s', (_, corners) => {
     expect(recognizeStroke(linesIn(square, corners))).toBe('none');

@@ -2,27 +2,30 @@
 
 import { maxBy, range } from 'es-toolkit';
 import {
+  areaOf,
   boundsOf,
   gapBetween,
   headingOf,
+  mapSteps,
   type Point,
   type Stroke,
 } from './geometry';
 
 /** Width over height. Anything narrower is a scroll that wandered. */
 const MIN_ASPECT = 0.35;
+/** In degrees from level. */
+const MAX_BAR_TILT = 40;
 
 // The rest is measured with the stroke fitted to a unit square.
-const MIN_BAR_WIDTH = 0.22;
-const MIN_BASE_WIDTH = 0.35;
-const MAX_BAR_RISE = 55;
-const MAX_BAR_FALL = 35;
-const MIN_DROP = 0.25;
-const MIN_DIAGONAL_RETURN = 0.05;
+const MIN_TOP_WIDTH = 0.2;
+/** A question mark makes a Z's turns, but ends in a shorter foot. */
+const MIN_BASE_WIDTH = 0.37;
+/** From each end of the top down to the base. A looped l makes a Z's turns without it. */
+const MIN_DROP = 0.2;
 /** How far a segment may bow from the line between its ends. */
-const MAX_BOW = 0.26;
+const MAX_BOW = 0.3;
 /** The share of the stroke that a finger landing or lifting may add at one end. */
-const MAX_HOOK = 0.16;
+const MAX_HOOK = 0.2;
 
 const toUnitSquare = (stroke: Stroke): Point[] => {
   const box = boundsOf(stroke);
@@ -50,43 +53,12 @@ const cornersOf = (stroke: Stroke): [number, number, number, number] => {
   ];
 };
 
-const endsOf = (segment: Stroke): [Point, Point] => [
-  segment[0]!,
-  segment[segment.length - 1]!,
-];
-
 const isStraight = (segment: Stroke): boolean => {
-  const [from, to] = endsOf(segment);
-  const bowAt = ({ x, y }: Point): number =>
-    Math.abs((to.x - from.x) * (y - from.y) - (to.y - from.y) * (x - from.x)) /
-    gapBetween(from, to);
-  return segment.every(point => bowAt(point) <= MAX_BOW);
-};
-
-/** Tells a Z from a question mark or a looped l, which make the same turns. */
-const liesOver = (top: Stroke, bottom: Stroke): boolean => {
-  const [topLeft, topRight] = endsOf(top);
-  const [bottomLeft, bottomRight] = endsOf(bottom);
-  return (
-    bottomLeft.y - topLeft.y >= MIN_DROP &&
-    bottomRight.y - topRight.y >= MIN_DROP &&
-    bottomRight.x - bottomLeft.x >= MIN_BASE_WIDTH
+  const [from, to] = [segment[0]!, segment[segment.length - 1]!];
+  const widestArea = (MAX_BOW * gapBetween(from, to)) / 2;
+  return segment.every(
+    point => Math.abs(areaOf(from, to, point)) <= widestArea,
   );
-};
-
-const goesRight = (segment: Stroke): boolean => {
-  const [from, to] = endsOf(segment);
-  const heading = headingOf(from, to);
-  return (
-    to.x - from.x >= MIN_BAR_WIDTH &&
-    heading >= -MAX_BAR_RISE &&
-    heading <= MAX_BAR_FALL
-  );
-};
-
-const goesDownLeft = (segment: Stroke): boolean => {
-  const [from, to] = endsOf(segment);
-  return to.y - from.y >= MIN_DROP && from.x - to.x >= MIN_DIAGONAL_RETURN;
 };
 
 /** Takes a cleaned stroke. */
@@ -96,17 +68,25 @@ export const isZed = (stroke: Stroke): boolean => {
     return false;
   }
   const square = toUnitSquare(stroke);
-  const [start, topRight, bottomLeft, finish] = cornersOf(square);
-  const top = square.slice(start, topRight + 1);
-  const diagonal = square.slice(topRight, bottomLeft + 1);
-  const bottom = square.slice(bottomLeft, finish + 1);
-  const longerHook = Math.max(start, square.length - 1 - finish);
+  const corners = cornersOf(square);
+  const [topLeft, topRight, bottomLeft, bottomRight] = corners;
+  // The tilt is taken as drawn, since squaring a wide Z would steepen its bars.
+  const isBar = (from: number, to: number, minWidth: number): boolean =>
+    square[to]!.x - square[from]!.x >= minWidth &&
+    Math.abs(headingOf(stroke[from]!, stroke[to]!)) <= MAX_BAR_TILT;
+  const liesOver = (upper: number, lower: number): boolean =>
+    square[lower]!.y - square[upper]!.y >= MIN_DROP;
+  const goesDownLeft = headingOf(stroke[topRight]!, stroke[bottomLeft]!) > 90;
+  const longerHook = Math.max(topLeft, square.length - 1 - bottomRight);
   return (
     longerHook <= MAX_HOOK * square.length &&
-    goesRight(top) &&
-    goesDownLeft(diagonal) &&
-    goesRight(bottom) &&
-    liesOver(top, bottom) &&
-    [top, diagonal, bottom].every(isStraight)
+    isBar(topLeft, topRight, MIN_TOP_WIDTH) &&
+    goesDownLeft &&
+    isBar(bottomLeft, bottomRight, MIN_BASE_WIDTH) &&
+    liesOver(topLeft, bottomLeft) &&
+    liesOver(topRight, bottomRight) &&
+    mapSteps(corners, (from, to) => square.slice(from, to + 1)).every(
+      isStraight,
+    )
   );
 };
