@@ -74,7 +74,11 @@ export const mendSpacing = (
   if (!next) {
     return spaced.replace(/ (?=[!?.])| ?[,|<=_]? ?$| - ?$/g, '');
   }
-  if (spaced === ',' && startsWithDigit(next)) {
+  if (
+    spaced === ',' &&
+    startsWithDigit(previous.slice(-1)) &&
+    startsWithDigit(next)
+  ) {
     return spaced;
   }
   return spaced

@@ -23,6 +23,8 @@ recovers('brands, models and codes', [
   'Dodge Ram with 8GB RAM laptop',
   'Harley-Davidson FLHRI Road King',
   'Zorbaxo blender',
+  'Crate & Barrel stool, crate & lid',
+  'Suzuki DR 650, plated',
   "Men's coat, DVDs and CDs",
 ]);
 
@@ -31,6 +33,7 @@ recovers('places', [
   'Cabin in Eugene, OR 97401',
   'Pick up in Salem or Eugene',
   'Loft on Maple Ave',
+  'Steps to Lake Michigan, lake view',
 ]);
 
 recovers('words with two readings', [
@@ -41,12 +44,14 @@ recovers('words with two readings', [
   'I am selling a class A camper',
   'Ready May 1, pets may stay',
   'Cook FT/PT',
+  'Co-op sells e-bike and Accord EX-L',
 ]);
 
 recovers('measures', [
   'Huge 2BR/1BA w/ W/D',
   "Rug 5'6'' x 8'",
   '800 sq. ft. loft, 3rd floor',
+  '1080p monitor, 144Hz',
   '1970s moped, 50cc, 90 mpg',
 ]);
 
@@ -74,8 +79,16 @@ printsAs('clutter', [
   ['Baker -- nights', 'Baker - nights'],
   ['Cot..folds flat,,, $$$25', 'Cot, folds flat, $25'],
   ['$$$$1999 Buick$$$$', '1999 Buick'],
+  ['Kayak(((LIKE NEW)))', 'Kayak, like new'],
+  ['Desk,2 drawers,$1,200', 'Desk, 2 drawers, $1,200'],
   ['**-20 degree bag', '-20 degree bag'],
   ['2️⃣ 𝐁𝐈𝐆 rugs', '2 big rugs'],
+]);
+
+printsAs('one stressed word', [
+  ['Corner Studio Available NOW', 'Corner Studio Available Now'],
+  ['Corner studio available NOW', 'Corner studio available now'],
+  ['Honda Civic, CLEAN', 'Honda Civic, clean'],
 ]);
 
 printsAs('prices', [
@@ -96,6 +109,10 @@ test.each([
   'Ride SF → LA with a 5★ driver',
   '🚫 smoking, 🐶 OK',
   'I ❤ NY mug',
+  '2 🛏 1 🛁, ⛔ pets',
+  'Rated ★★★★☆ by guests',
+  'Shelf 80cm*40cm',
+  'Driver with a DOT card',
   'Pays $5k, $1.200 or 45,50€',
   '二手沙发 300',
   '🔥🔥🔥',

@@ -18,7 +18,7 @@ const lookUpIn = (shelves: Record<string, string>, end = ' '): LookUp => {
 
 export const lookUpWord = lookUpIn(lists.words);
 
-/** Names of two or three words, joined by underscores: "san_jose". */
+/** Names of two or three words, joined by underscores: "san_jose", "crate_&_barrel". */
 export const lookUpPhrase = lookUpIn(lists.phrases);
 export const startsPhrase = lookUpIn(lists.phrases, '_');
 

@@ -5,7 +5,7 @@ const RUNS = { seed: 4, numRuns: 2000 };
 
 const oneOf = (list: string) => fc.constantFrom(...list.split(' '));
 const word = oneOf(
-  "SOFA IN OR US A I X W SAN JOSE BMW ZORBAXO VENDO ÉTAT ДИВАН IT'S sofa Civic www.example.com/X",
+  "SOFA IN OR US A I X W SAN JOSE LAKE DOT CO BMW ZORBAXO VENDO ÉTAT ДИВАН IT'S sofa Large Civic www.example.com/X",
 );
 const number = oneOf('1 25 500 2012 4500 1,200 7.5 007');
 const mark = oneOf(

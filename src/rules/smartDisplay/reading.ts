@@ -11,7 +11,7 @@ import {
 import type { Pieces } from './pieces';
 import { asName, coded, listed, spell, type Spelling } from './spelling';
 import { ruleFor } from './twoFaced';
-import { isYear } from './wordKinds';
+import { isLinkingWord, isYear } from './wordKinds';
 
 export interface Word extends Spelling {
   typed: string;
@@ -29,8 +29,10 @@ const LONGEST_PHRASE = 3;
 
 const isMakersInitials = among('amd asus bmw gmc hp htc lg vw');
 const isStreet = among('ave avenue blvd st');
-const isLinkingWord = among(
-  'a an and at by for from in near of off on or quiet the to with',
+const isLandmark = among('fort lake mount saint');
+/** In capitals among small letters, these are more often acronyms than shouts. */
+const isAlsoAcronym = among(
+  'ace aids arm aux cam dart din dot net pals raid rest rev sage snap',
 );
 /** Spanish, French and Portuguese words that no English ad uses. */
 const isForeignWord = among(
@@ -61,13 +63,15 @@ const setAs = (word: Word, kind: 'common' | 'name' | 'code'): void => {
 };
 
 const readPhrase = ({ words, gaps }: Line, start: number): void => {
+  const isFirm = gaps[start + 1] === ' & ';
+  const joint = isFirm ? '_&_' : '_';
   for (let end = start + LONGEST_PHRASE; end > start + 1; end -= 1) {
     const span = words.slice(start, end);
     const phrase =
-      gaps.slice(start + 1, end).every(isNameGap) &&
-      lookUpPhrase(fold(span.map(word => word.lower).join('_')));
+      (isFirm || gaps.slice(start + 1, end).every(isNameGap)) &&
+      lookUpPhrase(fold(span.map(word => word.lower).join(joint)));
     if (phrase) {
-      const parts = phrase.split('_');
+      const parts = phrase.split(joint);
       span.forEach((word, at) => {
         const { text, kind } = listed(
           word.typed.toUpperCase(),
@@ -124,11 +128,15 @@ const readByNeighbours = (line: Line, at: number, word: Word): void => {
       isNameGap(gapBefore) &&
       lookUpNamePart(word.lower) &&
       (isYear(previous) || followsName(line, at));
-    const namesStreet =
-      gapAfter === ' ' && isStreet(next) && !isLinkingWord(word.lower);
-    if (carriesName || namesStreet) {
+    const startsPlace =
+      gapAfter === ' ' &&
+      (isStreet(next)
+        ? !isLinkingWord(word.lower) && word.lower !== 'quiet'
+        : isLandmark(word.lower) && isName(line.words[at + 1]));
+    if (carriesName || startsPlace) {
       setAs(word, 'name');
     }
+    word.isProof &&= !isAlsoAcronym(word.lower);
   }
 };
 

@@ -1,10 +1,11 @@
 /** Sets the shouted passages of a line in sentence case, and leaves its other words as typed. */
 
 import { startsWithDigit } from '../vocabulary';
+import { lookUpWord } from './lexicon';
 import { cutLine, joinLine } from './pieces';
 import { readLine, type Word } from './reading';
-import { asName } from './spelling';
-import { isAbbreviation } from './wordKinds';
+import { asName, spell } from './spelling';
+import { isAbbreviation, isLinkingWord } from './wordKinds';
 
 const CAPITALS = /[A-ZÀ-ÞĀ-žΆ-ΫЀ-ЯḀ-ỹ]{2}/;
 const SENTENCE_END = /[!?¡¿]|(?:^|[^.])\.["”)]?(?: |$)/;
@@ -40,6 +41,13 @@ const startsSentence = (previous?: string, gap: string = ''): boolean => {
   return !(gap[0] === '.' && isShortened) && SENTENCE_END.test(gap);
 };
 
+/** A plain word with a capital, which within a sentence shows a line typed In Title Case. */
+const isTitleCased = ({ typed, lower }: Word): boolean =>
+  typed.length > 2 &&
+  typed[0] !== lower[0] &&
+  typed === asName(typed) &&
+  spell(typed.toUpperCase(), lookUpWord).kind === 'common';
+
 export const calmLine = (line: string): string => {
   if (!CAPITALS.test(line)) {
     return line;
@@ -47,12 +55,24 @@ export const calmLine = (line: string): string => {
   const pieces = cutLine(line);
   const words = readLine(pieces);
   const shouted = findShouted(words);
+  const opensSentence = (at: number): boolean =>
+    startsSentence(words[at - 1]?.lower, pieces.gaps[at]);
+  // One stressed word follows the style of those beside it: "Studio Available NOW".
+  const keepsCapital = (at: number): boolean => {
+    const beside = [at - 1, at + 1].filter(other => words[other]);
+    return (
+      !beside.some(
+        other => words[other]!.isCapitals && words[other]!.kind === 'common',
+      ) &&
+      beside.some(other => !opensSentence(other) && isTitleCased(words[other]!))
+    );
+  };
   const print = (word: Word, at: number): string => {
     if (!shouted[at] || !word.isCapitals) {
       return word.typed;
     }
     return word.kind === 'common' &&
-      startsSentence(words[at - 1]?.lower, pieces.gaps[at])
+      (opensSentence(at) || (!isLinkingWord(word.lower) && keepsCapital(at)))
       ? asName(word.typed)
       : word.text;
   };

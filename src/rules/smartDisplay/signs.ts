@@ -6,8 +6,9 @@ import type { Place } from './gaps';
 const LONGEST_SIGN = 12;
 
 const isWelcome = among('allowed friendly ok okay welcome');
+const comesBeforeStars = among('rated rating');
 
-/** "24*36", a footnote, or the bullet of a list. */
+/** "24*36", "80cm*40cm", a footnote, or the bullet of a list. */
 const isUsefulStar = (
   gap: string,
   place: Place,
@@ -18,8 +19,8 @@ const isUsefulStar = (
     return isOnlyStar && part === 'body' && !!next;
   }
   return (
-    (startsWithDigit(previous.slice(-1)) &&
-      startsWithDigit(next) &&
+    (startsWithDigit(next) &&
+      /\d(?:[cm]m|in|ft)?$/i.test(previous) &&
       /^["'”]*( ?)\*\1$/.test(gap)) ||
     (isOnlyStar && (next ? /^\*[.,)]? $/ : /^\*[.)]?$/).test(gap))
   );
@@ -33,14 +34,21 @@ const isAbout = (gap: string, { previous, next }: Place): boolean =>
     !previous ||
     (startsWithDigit(previous) && /\d\D{0,2}$/.test(previous)));
 
-/** "🚫 pets", "🐶 OK", "5★", "I ❤ NY" and "SF → LA". */
+const isRating = (gap: string, { previous }: Place): boolean =>
+  comesBeforeStars(previous.toLowerCase()) && /^:? [*★☆⭐]{1,5} ?$/.test(gap);
+
+/** A lone cross or ban says "no". A row of them is a border. */
+const isRefusal = (gap: string): boolean =>
+  gap.match(/[❌❎✗✘☒☐⛔]|🚫|👎/g)?.length === 1;
+
+/** "🐶 OK", "2 🛏", "5★", "Pets: ✅", "I ❤ NY" and "SF → LA". */
 const isPictureWord = (gap: string, { previous, next }: Place): boolean =>
-  /(?<!🚫|❌)(?:🚫|❌)(?!🚫|❌)|🚭|🔟|🆓/.test(gap) ||
+  /🚭|🔟|🆓|🆗|^: ?[✅✓✔☑] ?$/.test(gap) ||
   ((isWelcome(next.toLowerCase()) || previous.toLowerCase() === 'no') &&
     /🐶|🐕|🐱|🐈|🐾|🚬/.test(gap)) ||
   (previous.length === 1 &&
     startsWithDigit(previous) &&
-    /^[★⭐] ?$/.test(gap)) ||
+    /^(?:[★⭐]| ?(?:🛏|🛌|🛁|🛀|🚿)),? ?$/.test(gap)) ||
   (/^(?:i|we)$/i.test(previous) && /^ ?[❤♥] ?$/.test(gap)) ||
   (!!previous && !!next && gap.trim() === '→');
 
@@ -52,8 +60,13 @@ export const saysSomething = (
   if (gap.length > LONGEST_SIGN) {
     return false;
   }
+  if (isRating(gap, place)) {
+    return true;
+  }
   if (gap.includes('*')) {
     return isUsefulStar(gap, place, isOnlyStar);
   }
-  return gap.includes('~') ? isAbout(gap, place) : isPictureWord(gap, place);
+  return gap.includes('~')
+    ? isAbout(gap, place)
+    : isRefusal(gap) || isPictureWord(gap, place);
 };

@@ -37,6 +37,7 @@ const UNSAYABLE = /[^aeiouy]{6}|[^aeiouyn][xjqv]$/;
 const SHORT_NAME =
   /^[^aeiou](?:.[aeiouy][^jqv]|[aeiouy](?:.[aeiouy]|(.)\1|ck|l[dkt]|n[dgkt]|r[dkmnt]|s[ht]))$/;
 const isNumberEnding = among('st nd rd th x');
+const isNamedUnit = among('gbps ghz hz khz kwh mah mbps mhz');
 
 const common = (word: string): Spelling => ({
   text: word.toLowerCase(),
@@ -110,7 +111,7 @@ const guessed = (word: string, key: string): Spelling => {
     : coded(word);
 };
 
-/** "8TH", "80CC", "4X4" and "MAZDA3" have a spelling; "2BR", "120K" and "X5" are codes. */
+/** "8TH", "80CC", "60HZ", "4X4" and "MAZDA3" have a spelling; "2BR", "120K" and "X5" are codes. */
 const numbered = (word: string, lookUp: LookUp): Spelling => {
   const isSpelled = (part: string): boolean =>
     isNumberEnding(part) ||
@@ -122,9 +123,14 @@ const numbered = (word: string, lookUp: LookUp): Spelling => {
     return withEnding(head, word.slice(digit));
   }
   const lower = word.toLowerCase();
+  const unit = lower.replace(/^\d+/, '');
+  if (isNamedUnit(unit)) {
+    return coded(lower.replace(unit, lookUp(unit) ?? unit));
+  }
   const isMeasure =
     startsWithDigit(word) &&
-    (/^(?:19|20)?\d0s$/.test(lower) || lower.match(/\D+/g)?.every(isSpelled));
+    (/^(?:(?:19|20)?\d0s|\dx\ds|(?:720|1080)p)$/.test(lower) ||
+      lower.match(/\D+/g)?.every(isSpelled));
   return coded(isMeasure ? lower : word);
 };
 

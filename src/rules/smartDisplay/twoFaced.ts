@@ -46,6 +46,7 @@ const isSizeWord = among(
 );
 const comesBeforeUps = among('clean hook pick pop pull push set start tune');
 const isDoorCount = among('2 3 4 5');
+const isMake = among('ducati honda suzuki yamaha');
 const isLensWord = among('ii lens stm usm');
 const isTruckSize = among('1500 2500 3500 pickup promaster truck van');
 
@@ -66,10 +67,17 @@ const isDay = ({ previous, next }: Neighbours): boolean =>
   startsWithDigit(next) ||
   next === 'sun' ||
   (isDayWord(previous) && (!next || isDayWord(next)));
+/** "4 DR" and "SUZUKI DR 650" are no addresses. */
 const street: Rule = ({ previous }) =>
-  isDoorCount(previous) ? 'code' : 'name';
-const prefix: Rule = ({ gapAfter, next }) =>
-  wordIf(gapAfter === '-' && !startsWithDigit(next));
+  nameIf(!isDoorCount(previous) && !isMake(previous), 'code');
+/** "CO-OP" and "E-BIKE", but not "EX-L" or "E-350". */
+const prefix: Rule = ({ gapAfter, next, followsName }) =>
+  wordIf(
+    gapAfter === '-' &&
+      !followsName &&
+      !startsWithDigit(next) &&
+      (next.length > 2 || next === 'op'),
+  );
 const person: Rule = ({ previous }) =>
   nameIf(comesBeforePerson(previous), 'common');
 const standsAlone = ({ gapBefore, gapAfter, next }: Neighbours): boolean =>
@@ -87,9 +95,13 @@ const RULES = new Map<string, Rule>(
     am: ({ previous, next }) => wordIf(previous === 'i' || next === 'i'),
     as: () => 'common',
     at: ({ next, gapAfter }) => wordIf(!!next && !/^[,./]/.test(gapAfter)),
+    bi: prefix,
     bill: person,
+    co: prefix,
     don: person,
     dr: street,
+    e: prefix,
+    ex: prefix,
     frank: person,
     hi: state,
     in: state,
@@ -123,6 +135,8 @@ const RULES = new Map<string, Rule>(
     re: prefix,
     rob: person,
     sat: around => nameIf(isDay(around), 'code'),
+    sr: ({ previous, gapAfter }) =>
+      nameIf(!previous && gapAfter !== '-', 'code'),
     st: street,
     stem: ({ next }) => wordIf(!isSchoolWord(next)),
     sun: around => nameIf(isDay(around), 'common'),
