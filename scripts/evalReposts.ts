@@ -41,6 +41,8 @@ const SENTENCES = [
   'The last buyer never showed up.',
   'Text after 5pm, no trades please.',
 ];
+const WITH_NUMBERS =
+  'We leave in 10 days and 2 buyers fell through, so first come, first served.';
 const sentenceFor = (turn: number): string =>
   SENTENCES[turn % SENTENCES.length] ?? '';
 
@@ -73,19 +75,21 @@ const addSentence: Edit = (ad, turn) => ({
 });
 
 /** A body of one sentence gains a second, since replacing it would leave only title and price. */
-const changeSentence: Edit = (ad, turn) => {
-  const sentences = ad.body
-    .split(/(?<=[.!?])\s+|\n+/)
-    .filter(part => /\w/.test(part));
-  return sentences.length > 1
-    ? {
-        ...ad,
-        body: sentences
-          .with(turn % sentences.length, sentenceFor(turn))
-          .join('\n'),
-      }
-    : addSentence(ad, turn);
-};
+const editSentences =
+  (change: (sentences: string[], at: number, turn: number) => string[]): Edit =>
+  (ad, turn) => {
+    const sentences = ad.body
+      .split(/(?<=[.!?])\s+|\n+/)
+      .filter(part => /\w/.test(part));
+    const at = turn % sentences.length;
+    return sentences.length > 1
+      ? { ...ad, body: change(sentences, at, turn).join('\n') }
+      : addSentence(ad, turn);
+  };
+
+const changeSentence = editSentences((all, at, turn) =>
+  all.with(at, sentenceFor(turn)),
+);
 
 const EDITS: Record<string, Edit> = {
   'no edit': ad => ad,
@@ -95,6 +99,10 @@ const EDITS: Record<string, Edit> = {
   'REDUCED in the title': ad => ({ ...ad, title: `REDUCED ${ad.title}` }),
   'an added sentence': addSentence,
   'a changed sentence': changeSentence,
+  'a long new sentence with numbers': editSentences((all, at) =>
+    all.with(at, WITH_NUMBERS),
+  ),
+  'reordered sentences': editSentences(all => all.toReversed()),
   'sentence, price, case and emoji': (ad, turn) =>
     [changeSentence, cutPrice, changeCase, addEmoji].reduce(
       (edited, edit) => edit(edited, turn),
@@ -103,6 +111,29 @@ const EDITS: Record<string, Edit> = {
 };
 
 const PHONE = /\d{3}-\d{3}-\d{4}/g;
+
+const BOILERPLATE =
+  'Family owned since 1987. Everything we offer is inspected, and we work with all kinds of credit. Walk in any day of the week or book a visit online, and ask about our price promise. Taxes and fees are extra, and all terms may change without notice.';
+
+/** Each makes two ads for different things, from one ad and another's body. */
+const LOOKALIKES: Record<
+  string,
+  (ad: Listing, body: string) => [Listing, Listing]
+> = {
+  'one title and price over two bodies': (ad, body) => [ad, { ...ad, body }],
+  'the same, with one boilerplate': (ad, body) => [
+    { ...ad, body: `${ad.body}\n${BOILERPLATE}` },
+    { ...ad, body: `${body}\n${BOILERPLATE}` },
+  ],
+  'two trims in one template': ad => [
+    { ...ad, body: `${ad.title}\n${BOILERPLATE}` },
+    {
+      ...ad,
+      title: `${ad.title} Signature`,
+      body: `${ad.title} Signature\n${BOILERPLATE}`,
+    },
+  ],
+};
 
 const share = (some: unknown[], all: unknown[]): string =>
   `${formatCount(some.length)} of ${formatCount(all.length)} (${(
@@ -127,17 +158,19 @@ const evaluate = (file: string): string[] => {
     );
     return `  ${name}: ${share(found, withBody)}`;
   });
-  const confused = withBody.filter((ad, at) => {
-    const body = withBody.at(at - 1)?.body.replace(PHONE, '202-555-0199') ?? '';
-    return withBody.length > 1 && isSameItem(ad, { ...ad, body });
+  const mistakes = Object.entries(LOOKALIKES).map(([name, pairUp]) => {
+    const confused = withBody.filter((ad, at) => {
+      const body =
+        withBody.at(at - 1)?.body.replace(PHONE, '202-555-0199') ?? '';
+      return withBody.length > 1 && isSameItem(...pairUp(ad, body));
+    });
+    return `  ${name}: ${share(confused, withBody)}`;
   });
   return [
     'Reposts found, of ads with a body, after',
     ...scores,
-    `Wrongly matched under another ad's body and phone number: ${share(
-      confused,
-      withBody,
-    )}`,
+    'Different things wrongly matched, given',
+    ...mistakes,
     `Pairs matched among the ${formatCount(ads.length)} originals: ${
       pairs.length
     }`,

@@ -57,6 +57,10 @@ test.each<[string, Partial<Listing>]>([
       ),
     },
   ],
+  [
+    'a new sentence that has a number of its own',
+    { body: bike.body.replace('Green steel frame, 56 cm', 'Moving in 3 days') },
+  ],
   ['a reordered title', { title: 'Touring bike, Trek 520' }],
   ['a second account', { posterKey: 'second' }],
 ])('finds a repost with %s', (_, changes) => {
@@ -109,6 +113,34 @@ test.each<[string, Partial<Listing>, Partial<Listing>]>([
     { body: `Silver. ${BOILERPLATE}` },
     { body: `Black. ${BOILERPLATE}` },
   ],
+  [
+    'a trim that the body repeats',
+    { body: `2015 Honda Civic. ${BOILERPLATE}` },
+    {
+      title: '2015 Honda Civic Touring',
+      body: `2015 Honda Civic Touring. ${BOILERPLATE}`,
+    },
+  ],
+  [
+    'body style',
+    { body: `A tidy coupe. ${BOILERPLATE}` },
+    { body: `A tidy sedan. ${BOILERPLATE}` },
+  ],
+  [
+    'owner count',
+    { body: `It had 2 owners. ${BOILERPLATE}` },
+    { body: `Only 3 owners. ${BOILERPLATE}` },
+  ],
+  [
+    'street',
+    { body: `On Alder St. ${BOILERPLATE}` },
+    { body: `On Birch St. ${BOILERPLATE}` },
+  ],
+  [
+    'description',
+    { body: `Sunroof. Heated seats. Fresh brakes. ${BOILERPLATE}` },
+    { body: `Former rental. Dented tailgate. ${BOILERPLATE}` },
+  ],
   ['unit', { title: 'Sunny flat, unit A' }, { title: 'Sunny flat, unit B' }],
   [
     'room count',
@@ -119,6 +151,16 @@ test.each<[string, Partial<Listing>, Partial<Listing>]>([
   const [a, b] = [dealerAd('1', first), dealerAd('2', second)];
   expect([isSameItem(a, b), isSameItem(b, a)]).toEqual([false, false]);
   expect(isSameItem(a, { ...a, id: '3' })).toBe(true);
+});
+
+test('one kept sentence is enough beside a long title, but not a short one', () => {
+  const matchUnder = (title: string) =>
+    isSameItem(
+      { ...bike, title, body: 'Ridden across the country twice. Needs tires.' },
+      repost({ title, body: 'Back on the market. Needs tires.' }),
+    );
+  expect(matchUnder('Trek 520 steel touring bike')).toBe(true);
+  expect(matchUnder('Touring bike')).toBe(false);
 });
 
 test('a shared photo stands in for a missing body', () => {

@@ -1,10 +1,10 @@
 /** Whether two ads offer the very same thing. In doubt they do not. */
 
-import { countBy, difference, isEqual } from 'es-toolkit';
+import { difference, isEqual, meanBy } from 'es-toolkit';
 import type { Listing } from '../../../contract';
-import { fold } from '../text';
 import { among } from '../vocabulary';
-import { bodyWords, titleWords } from './wording';
+import { attributesClash, factsClash, hasDigit } from './facts';
+import { bodySentences, bodyWords, titleWords } from './wording';
 
 interface Pair {
   shorter: string[];
@@ -14,50 +14,17 @@ interface Pair {
 /** How much of the shorter and of the longer body must survive an edit. */
 const SHARE_OF_SHORTER = 0.35;
 const SHARE_OF_LONGER = 0.15;
+/** Sentences lost times sentences gained. More is two items under one boilerplate. */
+const MOST_REWRITTEN = 4;
 /** Strangers write the same few words, such as "like new, cash only". */
 const TELLING_WORDS = 5;
-/** A little less will do beside a title of some length. */
+/** Less will do beside a title of some length. */
 const TELLING_WITH_TITLE = 7;
 const NEARLY_ALL = 0.8;
 
 const isVariant = among(
   'air edge hybrid jr lite max mini plus pro sport ultra xl',
 );
-const isTrait = among(
-  'beige black blue brown gold gray green grey orange pink purple red silver tan white yellow automatic manual twin queen king small medium large studio two three four five six first second third fourth fifth upstairs downstairs',
-);
-const hasDigit = (word: string): boolean => /\d/.test(word);
-
-const plainValue = (value: string): string => fold(value).replace(/[\s,]/g, '');
-
-const attributesClash = (a: Listing, b: Listing): boolean =>
-  a.attributes.some(({ label, value }) => {
-    const others = b.attributes.filter(other => other.label === label);
-    return (
-      others.length > 0 &&
-      others.every(
-        other =>
-          other.value !== value &&
-          plainValue(other.value) !== plainValue(value),
-      ) &&
-      !/price|^rent|available/i.test(label)
-    );
-  });
-
-/** Whether `a` has a word that `b` lacks or has less often. */
-const hasMore = (a: string[], b: string[]): boolean => {
-  const spare = countBy(b, String);
-  return Object.entries(countBy(a, String)).some(
-    ([word, count]) => count > (spare[word] ?? 0),
-  );
-};
-
-/** One says "90k miles" or "silver" where the other says "120k miles" or "black". */
-const factsClash = (a: string[], b: string[]): boolean =>
-  [hasDigit, isTrait].some(isFact => {
-    const [ofA, ofB] = [a.filter(isFact), b.filter(isFact)];
-    return hasMore(ofA, ofB) && hasMore(ofB, ofA);
-  });
 
 /** One title holds all the other's words, and no further number or model. */
 const titlesAgree = ({ shorter, longer }: Pair): boolean =>
@@ -77,6 +44,19 @@ const countShared = (a: string[], b: string[]): number => {
   return isPaired.filter((paired, at) => paired || isPaired[at - 1]).length;
 };
 
+/** Counts the sentences of `a` whose words are nearly all in `b`, and the rest. */
+const countSentences = (
+  a: Listing,
+  b: Listing,
+): { kept: number; own: number } => {
+  const known = new Set(bodyWords(b));
+  const sentences = bodySentences(a);
+  const kept = sentences.filter(
+    words => meanBy(words, word => Number(known.has(word))) >= NEARLY_ALL,
+  ).length;
+  return { kept, own: sentences.length - kept };
+};
+
 /** A price is often typed without its sign. */
 const withoutPrices = (
   wordsOf: (listing: Listing) => string[],
@@ -93,8 +73,32 @@ const withoutPrices = (
     : { shorter: ofB, longer: ofA };
 };
 
+/** Words added to a title may name another thing, unless the body is about this one and no boilerplate. */
+const isRetitled = (
+  title: Pair,
+  { shorter, longer }: Pair,
+  shared: number,
+): boolean => {
+  const namesItem =
+    2 * difference(title.shorter, shorter).length < title.shorter.length;
+  // A template that repeats its title puts a trim's name in one body only.
+  const addsTrim = difference(title.longer, title.shorter).some(
+    word => shorter.includes(word) !== longer.includes(word),
+  );
+  return (
+    namesItem &&
+    !addsTrim &&
+    shared >= Math.max(TELLING_WORDS, NEARLY_ALL * longer.length)
+  );
+};
+
 /** Compares the bodies of two ads whose titles agree. */
-const isRetold = (title: Pair, body: Pair, hasOneSource: boolean): boolean => {
+const isRetold = (
+  [a, b]: [Listing, Listing],
+  title: Pair,
+  body: Pair,
+  hasOneSource: boolean,
+): boolean => {
   const { shorter, longer } = body;
   const isCopy = isEqual(shorter, longer);
   if (!isCopy && factsClash(shorter, longer)) {
@@ -104,21 +108,22 @@ const isRetold = (title: Pair, body: Pair, hasOneSource: boolean): boolean => {
     ? shorter.length
     : Math.min(countShared(shorter, longer), countShared(longer, shorter));
   if (title.longer.length > title.shorter.length) {
-    // The added words may name another thing, unless the body is about this one and no boilerplate.
-    const namesItem =
-      2 * difference(title.shorter, shorter).length < title.shorter.length;
-    return (
-      namesItem && shared >= Math.max(TELLING_WORDS, NEARLY_ALL * longer.length)
-    );
+    return isRetitled(title, body, shared);
   }
-  const isTelling =
-    shared >= TELLING_WORDS ||
-    (shared >= Math.min(TELLING_WORDS - 1, shorter.length || 1) &&
-      shared + title.shorter.length >= TELLING_WITH_TITLE);
+  const tellsWithTitle =
+    shared > 0 && shared + title.shorter.length >= TELLING_WITH_TITLE;
+  const isTelling = hasOneSource || shared >= TELLING_WORDS;
+  if (isCopy) {
+    return isTelling || tellsWithTitle;
+  }
+  const [ofA, ofB] = [countSentences(a, b), countSentences(b, a)];
+  const isOneEdit = [ofA, ofB].every(({ kept, own }) => kept > 0 && own <= 1);
   return (
-    (isTelling || hasOneSource) &&
-    shared >= SHARE_OF_SHORTER * shorter.length &&
-    shared >= SHARE_OF_LONGER * longer.length
+    (isOneEdit && tellsWithTitle) ||
+    ((isTelling || (tellsWithTitle && shared === shorter.length)) &&
+      ofA.own * ofB.own <= MOST_REWRITTEN &&
+      shared >= SHARE_OF_SHORTER * shorter.length &&
+      shared >= SHARE_OF_LONGER * longer.length)
   );
 };
 
@@ -140,9 +145,6 @@ export const isSameItem = (a: Listing, b: Listing): boolean => {
     );
   }
   const sharesPoster = !!a.posterKey && a.posterKey === b.posterKey;
-  return isRetold(
-    title,
-    body,
-    sharesPhoto || (sharesPoster && body.shorter.length > 0),
-  );
+  const hasOneSource = sharesPhoto || (sharesPoster && body.shorter.length > 0);
+  return isRetold([a, b], title, body, hasOneSource);
 };
