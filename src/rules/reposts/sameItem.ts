@@ -37,6 +37,13 @@ const titlesAgree = ({ shorter, longer }: Pair): boolean =>
 export const postersDiffer = (a: Listing, b: Listing): boolean =>
   !!a.posterKey && !!b.posterKey && a.posterKey !== b.posterKey;
 
+const countLetters = ({ body }: Listing): number =>
+  body.replace(/[^A-Za-z]+/g, '').length;
+
+/** Spares most strangers' ads a reading. A new date may add the letters of a month. */
+const mayBeCopy = (a: Listing, b: Listing): boolean =>
+  Math.abs(countLetters(a) - countLetters(b)) < 'September'.length;
+
 /** Counts the words of `a` that stand beside the same neighbour somewhere in `b`. */
 const countShared = (a: string[], b: string[]): number => {
   const pairs = new Set(b.map((word, at) => `${word} ${b[at + 1]}`));
@@ -129,7 +136,11 @@ const isRetold = (
 
 export const isSameItem = (a: Listing, b: Listing): boolean => {
   const sharesPhoto = a.imageUrls.some(url => b.imageUrls.includes(url));
-  if (!(sharesPhoto || (a.body && b.body)) || attributesClash(a, b)) {
+  if (
+    !(sharesPhoto || (a.body && b.body)) ||
+    attributesClash(a, b) ||
+    (postersDiffer(a, b) && !mayBeCopy(a, b))
+  ) {
     return false;
   }
   const title = withoutPrices(titleWords, a, b);

@@ -38,6 +38,10 @@ export const closeBreak = (broken: string, place: Place): string => {
   const gap = broken.replace(/[\s*]+/g, run =>
     run.includes(BREAK) ? BREAK : ' ',
   );
+  if (gap === BREAK) {
+    // The usual case, where nothing but ornament was there.
+    return previous && next && (needsComma(place) ? ', ' : ' ');
+  }
   const [, closing = '', rest = ''] =
     /^([^ *([“#-]*(?=[ *])|)(.*)$/.exec(gap) ?? [];
   const lead = next ? OPENING.exec(rest)?.[0] ?? '' : '';

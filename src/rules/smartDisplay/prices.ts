@@ -16,8 +16,10 @@ const AMOUNT_END = '(?![.,]?\\d| \\d{3}\\b| ?[kKmM]\\b)';
 const RANGE_END = '-([1-9]\\d{3,6})(?![.,-]?\\d)';
 const SIGN_FIRST = `(?<!\\d)([${SIGNS}]) ?(${AMOUNT})${AMOUNT_END}(?:\\1(?![.,]?\\d))?(?:${RANGE_END})?`;
 const SIGN_LAST = `(?=\\d)${AMOUNT_START}(${AMOUNT})( ?)([${SIGNS}])(?![.,]?\\d| \\d\\d|[${SIGNS}])`;
-// A link is matched only to be stepped over.
-const PRICE = new RegExp(`${LINK}|${SIGN_FIRST}|${SIGN_LAST}`, 'g');
+const PRICE = new RegExp(`${SIGN_FIRST}|${SIGN_LAST}`, 'g');
+// A link is matched only to be stepped over. Few lines have one, and seeking it is slow.
+const MAY_HAVE_LINK = /:\/\/|www\.|@|\.[a-z]{2}/i;
+const PRICE_OR_LINK = new RegExp(`${LINK}|${PRICE.source}`, 'g');
 
 const GLUED_TERMS = new RegExp(
   `([${SIGNS}][\\d,.]{1,9}|\\d[${SIGNS}])(obo|firm|each|cash)\\b`,
@@ -60,7 +62,7 @@ export const tidyPrices = (typed: string, currency: string): string => {
   };
 
   return line.replace(
-    PRICE,
+    MAY_HAVE_LINK.test(line) ? PRICE_OR_LINK : PRICE,
     (match, sign, amount, upTo, bareAmount, space, lastSign, at) => {
       if (amount) {
         const top =

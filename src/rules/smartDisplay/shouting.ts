@@ -41,6 +41,9 @@ const startsSentence = (previous?: string, gap: string = ''): boolean => {
   return !(gap[0] === '.' && isShortened) && SENTENCE_END.test(gap);
 };
 
+const isStressed = (word?: Word): boolean =>
+  !!word?.isCapitals && word.kind === 'common';
+
 /** A plain word with a capital, which within a sentence shows a line typed In Title Case. */
 const isTitleCased = ({ typed, lower }: Word): boolean =>
   typed.length > 2 &&
@@ -57,16 +60,13 @@ export const calmLine = (line: string): string => {
   const shouted = findShouted(words);
   const opensSentence = (at: number): boolean =>
     startsSentence(words[at - 1]?.lower, pieces.gaps[at]);
+  const setsStyle = (at: number): boolean =>
+    at in words && !opensSentence(at) && isTitleCased(words[at]!);
   // One stressed word follows the style of those beside it: "Studio Available NOW".
-  const keepsCapital = (at: number): boolean => {
-    const beside = [at - 1, at + 1].filter(other => words[other]);
-    return (
-      !beside.some(
-        other => words[other]!.isCapitals && words[other]!.kind === 'common',
-      ) &&
-      beside.some(other => !opensSentence(other) && isTitleCased(words[other]!))
-    );
-  };
+  const keepsCapital = (at: number): boolean =>
+    !isStressed(words[at - 1]) &&
+    !isStressed(words[at + 1]) &&
+    (setsStyle(at - 1) || setsStyle(at + 1));
   const print = (word: Word, at: number): string => {
     if (!shouted[at] || !word.isCapitals) {
       return word.typed;

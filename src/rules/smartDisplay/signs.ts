@@ -68,5 +68,5 @@ export const saysSomething = (
   }
   return gap.includes('~')
     ? isAbout(gap, place)
-    : isRefusal(gap) || isPictureWord(gap, place);
+    : /[^ -~]/.test(gap) && (isRefusal(gap) || isPictureWord(gap, place));
 };
