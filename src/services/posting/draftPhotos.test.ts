@@ -127,6 +127,19 @@ describe('a photo is deleted', () => {
     expect(await statusesAt(urls)).toEqual([404, 404]);
   });
 
+  test('from a full device once the draft’s going has been stored', async () => {
+    const { phone, id } = await writing();
+    await phone.addPhotos(id, 10);
+    const storage = phone.device.openStorage('records');
+    storage.full = true;
+    phone.services.settings.update({ units: 'km' });
+    await phone.drafts.discard(id);
+    expect(phone.device.photos.files.size).toBe(1);
+    storage.full = false;
+    await phone.onForeground();
+    expect(phone.device.photos.files.size).toBe(0);
+  });
+
   test('when an edit that drops it is saved, and no sooner', async () => {
     const { phone, id } = await writing();
     const urls = await phone.addPhotos(id, 10, 20);

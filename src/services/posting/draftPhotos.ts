@@ -37,6 +37,8 @@ export const createDraftPhotos = (
   { drafts, hosting, uploads }: Needs,
 ): DraftPhotos => {
   const resizing = new Set<Promise<unknown>>();
+  /** Files whose release could not be stored, so a restart would need them. They go with the next. */
+  const unstored: string[] = [];
 
   const photosOf = (draftId: string): DraftPhoto[] =>
     drafts.get(draftId)?.photos ?? [];
@@ -47,11 +49,15 @@ export const createDraftPhotos = (
 
   const release: DraftPhotos['release'] = async photos => {
     photos.forEach(({ id }) => uploads.cancel(id));
-    const files = compact(photos.map(({ file }) => file));
+    const uris = [
+      ...unstored.splice(0),
+      ...compact(photos.map(({ file }) => file?.uri)),
+    ];
     await disk
       .flush()
-      .then(() =>
-        Promise.all(files.map(({ uri }) => device.photos.discard(uri))),
+      .then(
+        () => Promise.all(uris.map(uri => device.photos.discard(uri))),
+        () => unstored.push(...uris),
       )
       .catch(noop);
     await hosting.sweep();

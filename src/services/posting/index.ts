@@ -68,6 +68,6 @@ export const createSelling = (core: Core): Selling => {
       return () => stops.forEach(stop => stop());
     },
 
-    onForeground: hosting.sweep,
+    onForeground: () => photos.release([]),
   };
 };
