@@ -16,21 +16,25 @@ export type LiveFeed = FeedState &
 
 /** A new `terms` object starts the search again. */
 export const useFeed = (terms: SearchTerms): LiveFeed => {
-  const { catalog, connectivity } = useServices();
-  const feed = useMemo(
-    () =>
-      createFeed({
-        regionIds: terms.regionIds,
-        order: orderOf(arrangementOf(terms.filters)),
-        fetchPage: (regionId, cursor, signal) =>
-          catalog.page(
-            regionId,
-            { ...pageRequestOf(terms, Date.now()), limit: PAGE_SIZE, cursor },
-            signal,
-          ),
-      }),
-    [catalog, terms],
-  );
+  const { alerts, catalog, connectivity } = useServices();
+  const feed = useMemo(() => {
+    let today: number;
+    return createFeed({
+      regionIds: terms.regionIds,
+      order: orderOf(arrangementOf(terms.filters)),
+      fetchPage: (regionId, cursor, signal) => {
+        if (!cursor) {
+          // "Posted today" reaches back to an ad that an alert has promised.
+          today = Math.min(alerts.unreadSince(terms) ?? Infinity, Date.now());
+        }
+        return catalog.page(
+          regionId,
+          { ...pageRequestOf(terms, today), limit: PAGE_SIZE, cursor },
+          signal,
+        );
+      },
+    });
+  }, [alerts, catalog, terms]);
   useEffect(() => {
     feed.refresh();
     return feed.stop;

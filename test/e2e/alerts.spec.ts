@@ -236,3 +236,24 @@ test(
     expect(await titlesSent(reader)).toEqual(['Hondas: 1 new']);
   },
 );
+
+test(
+  'a “posted today” alert for an ad from before midnight opens on that ad',
+  alerts,
+  async ({ newReader, site }) => {
+    site.controls.clearAds('sfbay');
+    const reader = await newReader({ timezoneId: 'UTC' });
+    await reader.page.clock.setSystemTime('2026-03-09T22:00:00Z');
+    await reader.launch(MOTORCYCLES);
+    await seedSearches(reader, { filters: { postedToday: true } });
+    site.controls.addAd({
+      title: 'Honda Rebel',
+      postedAt: '2026-03-09T23:50:00Z',
+    });
+    await reader.page.clock.setSystemTime('2026-03-10T00:30:00Z');
+    await wakeUp(reader);
+
+    await banner(reader, 'Hondas: 1 new').tap();
+    await expect(reader.ads(/Honda Rebel/)).toBeVisible();
+  },
+);
