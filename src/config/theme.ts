@@ -16,6 +16,7 @@ export const dayColors = {
   warning: '#855200',
   reversed: '#1B1B1B',
   onReversed: '#F6F1E4',
+  scrim: '#000000',
 };
 export type Palette = typeof dayColors;
 export type Tone = keyof Palette;
@@ -36,6 +37,7 @@ export const nightColors: Palette = {
   warning: '#E8B45C',
   reversed: '#3A352C',
   onReversed: '#F6F1E4',
+  scrim: '#000000',
 };
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;

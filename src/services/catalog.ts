@@ -75,9 +75,10 @@ export const createCatalog = (
       setTimeout(() => shelf.keep(key, value), SAVE_DELAY_MS);
       return { value, saved: false };
     } catch (error) {
-      const value = isNotFound(error)
-        ? undefined
-        : await shelf.recall(key, schema);
+      if (isNotFound(error)) {
+        await shelf.forget(key);
+      }
+      const value = await shelf.recall(key, schema);
       if (value === undefined) {
         throw error;
       }

@@ -15,6 +15,7 @@ const indexSchema = z.array(z.tuple([z.string(), z.number()]));
 export interface SavedCopies {
   recall<T>(key: string, schema: z.ZodType<T>): Promise<T | undefined>;
   keep(key: string, value: unknown): Promise<void>;
+  forget(key: string): Promise<void>;
   clear(): Promise<void>;
 }
 
@@ -62,6 +63,9 @@ export const createSavedCopies = (
         }
         await storage.setMany({ [rowKey]: row, [shelf]: encodeRow([...kept]) });
       }),
+
+    // Its entry in the index ages out.
+    forget: key => quietly(() => storage.removeMany([`${shelf}/${key}`])),
 
     clear: () =>
       quietly(async () => {

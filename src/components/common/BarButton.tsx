@@ -8,8 +8,7 @@ import { Glyph, type Icon } from './Glyph';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Type } from './Type';
 
-/** In points at the reader's text size. Any narrower and labels would be cut, so the icon grows instead. */
-const LABELLED_WIDTH = 300;
+/** In points at the reader's text size. */
 const SIDE_BY_SIDE_WIDTH = 560;
 
 interface BarButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
@@ -27,19 +26,17 @@ export const BarButton = ({
   children,
   ...touchable
 }: BarButtonProps): ReactElement => {
-  const { width, textScale, short } = useWindowShape();
-  const room = width / textScale;
-  const labelled = room >= LABELLED_WIDTH;
+  const { width, textScale, short, cramped } = useWindowShape();
   return (
     <Touchable
       aria-label={label}
       {...touchable}
       style={[
         styles.button,
-        short && room >= SIDE_BY_SIDE_WIDTH && styles.sideBySide,
+        short && width / textScale >= SIDE_BY_SIDE_WIDTH && styles.sideBySide,
       ]}
     >
-      {labelled && (
+      {!cramped && (
         <Type
           as="caption"
           tone={tone}
@@ -51,7 +48,7 @@ export const BarButton = ({
       )}
       {/* After the label, so that a badge is read after it. */}
       <View>
-        <Glyph icon={icon} tone={tone} size={labelled ? size.icon : 32} />
+        <Glyph icon={icon} tone={tone} size={cramped ? 32 : size.icon} />
         {children}
       </View>
     </Touchable>

@@ -10,9 +10,6 @@ import { useWindowShape } from '../../hooks/useWindowShape';
 import { IconButton } from './IconButton';
 import { Type } from './Type';
 
-/** In points at the reader's text size. Any narrower and a full-size title would break in mid-word. */
-const ROOMY_WIDTH = 300;
-
 interface PageHeadProps {
   title?: string;
   /** False on a tab's first page; a function where going back is more than leaving the screen. */
@@ -26,7 +23,7 @@ export const PageHead = ({
   children,
 }: PageHeadProps): ReactElement => {
   const styles = useStyles();
-  const { width, textScale } = useWindowShape();
+  const { cramped } = useWindowShape();
   const goBack = useGoBack();
   return (
     <View style={[styles.head, !back && styles.flush]}>
@@ -42,10 +39,7 @@ export const PageHead = ({
           <Type
             as="headline"
             role="heading"
-            style={[
-              styles.title,
-              width / textScale < ROOMY_WIDTH && styles.smaller,
-            ]}
+            style={[styles.title, cramped && styles.smaller]}
           >
             {title}
           </Type>

@@ -7,6 +7,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { MAX_QUERY_LENGTH } from '../../../contract';
 import { radius, size, space } from '../../config/theme';
 import { makeStyles, useEdition } from '../../hooks/useEdition';
+import { useWindowShape } from '../../hooks/useWindowShape';
 import { Glyph } from './Glyph';
 import { IconButton } from './IconButton';
 
@@ -32,7 +33,7 @@ export const SearchField = ({
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={useWindowShape().cramped ? 'Search' : label}
         placeholderTextColor={useEdition().colors.faded}
         enterKeyHint="search"
         autoCapitalize="none"

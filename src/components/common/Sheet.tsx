@@ -5,6 +5,7 @@ import React, { type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
+  Pressable,
   ScrollView,
   useWindowDimensions,
   View,
@@ -55,7 +56,14 @@ export const Sheet = ({
       isVisible={shown}
       // The library's onModalHide comes before iOS has taken the modal down.
       {...(ON_IOS ? { onDismiss: onHidden } : { onModalHide: onHidden })}
-      onBackdropPress={onClose}
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.scrim}
+        />
+      }
       onBackButtonPress={onClose}
       backdropOpacity={opacity.scrim}
       animationInTiming={duration}
@@ -106,6 +114,7 @@ export const Sheet = ({
 
 const useStyles = makeStyles(colors => ({
   modal: { margin: 0 },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   frame: {
     flex: 1,
     alignItems: 'center',

@@ -154,7 +154,7 @@ const styles = StyleSheet.create({
   lines: {
     flexGrow: 0,
     flexShrink: 0,
-    maxHeight: '35%',
+    maxHeight: '40%',
     paddingHorizontal: space.md,
   },
 });

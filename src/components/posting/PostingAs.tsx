@@ -39,7 +39,12 @@ export const PostingAs = ({
 );
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', minHeight: size.target },
-  words: { flex: 1, minWidth: 0, paddingVertical: space.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    minHeight: size.target,
+  },
+  words: { flexGrow: 1, maxWidth: '100%', paddingVertical: space.xs },
   name: { fontFamily: faces.bold },
 });
