@@ -1,6 +1,6 @@
 /** Gives sheets the screen one at a time, since iOS drops a modal presented while another is up or leaving. */
 
-import { useCallback, useEffect, useId } from 'react';
+import { useCallback, useEffect, useId, useRef } from 'react';
 import { create } from 'zustand';
 
 const useTurns = create<{ waiting: string[]; onScreen: string | null }>(() => ({
@@ -46,5 +46,15 @@ export const useSheetTurn = (wanted: boolean): SheetTurn => {
     }
   }, [id, next, vacant]);
 
-  return { mounted, shown: mounted && next, onHidden };
+  // A sheet that lost its turn before it appeared has no exit to wait for.
+  const shown = mounted && next;
+  const appeared = useRef(false);
+  useEffect(() => {
+    appeared.current = mounted && (shown || appeared.current);
+    if (mounted && !appeared.current) {
+      onHidden();
+    }
+  }, [mounted, onHidden, shown]);
+
+  return { mounted, shown, onHidden };
 };

@@ -22,6 +22,19 @@ test.describe('settings and the unlock', { tag: '@pen' }, () => {
     await expect(reader.text('0, no limit')).toHaveCount(2);
   });
 
+  test('an offer that is answered before its sheet appears does not hold up the next sheet', async ({
+    reader,
+  }) => {
+    await reader.launch('/upgrade');
+    await answerStore(reader, 'Buy');
+    await expect(reader.text('Every limit is lifted')).toBeVisible();
+    await reader.page.evaluate("redPencil.prompts.offerUpgrade('alerts')");
+
+    await reader.button('Back').tap();
+    await reader.button('Add a region').tap();
+    await expect(reader.page.getByRole('dialog')).toBeVisible();
+  });
+
   test('restore finds a purchase only where the store account has one', async ({
     reader,
   }) => {
@@ -36,6 +49,30 @@ test.describe('settings and the unlock', { tag: '@pen' }, () => {
     );
     await reader.button('Restore purchase').tap();
     await expect(reader.text('Every limit is lifted')).toBeVisible();
+  });
+
+  test('with no Purchases handed in, Upgrade says so and the free tier stays', async ({
+    reader,
+  }) => {
+    await reader.launch('/settings');
+    await reader.page.evaluate('redPencil.unlock = null');
+    await reader.button(/^Upgrade/).tap();
+
+    await expect(reader.text('Purchases are not available')).toBeVisible();
+    await expect(reader.button('Buy the unlock')).toBeHidden();
+  });
+
+  test('the crash report switch reaches the reporter', async ({ reader }) => {
+    await reader.launch('/settings');
+    const reports = reader.page.getByRole('switch', {
+      name: 'Send crash reports',
+    });
+    await reports.tap();
+
+    await expect(reports).not.toBeChecked();
+    expect(
+      await reader.page.evaluate('redPencil.device.crashReporter.enabled'),
+    ).toBe(false);
   });
 
   test('units and the smart display default are kept', async ({
