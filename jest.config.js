@@ -31,7 +31,7 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       transformIgnorePatterns: [
-        'node_modules/(?!(@react-native|@react-navigation|@shopify|[^/]*react-native))',
+        'node_modules/(?!(@react-native|@react-navigation|@shopify|uuid|standard-navigation|[^/]*react-native))',
       ],
     },
   ],

@@ -1,4 +1,6 @@
+import { siteLogins } from '../../dev/testLogins';
 import { stockOnly } from '../support/browsing';
+import { signInToSite } from '../support/selling';
 import { expect, test } from './fixtures';
 
 const MESSAGE = 'Is it still for sale?';
@@ -16,6 +18,25 @@ const writeLetter = async reader => {
 };
 
 test.describe('replying', { tag: '@reading' }, () => {
+  test('a reply is prefilled from the default account, or from the one chosen', async ({
+    reader,
+    site,
+  }) => {
+    const { fresh, second } = siteLogins;
+    await reader.launch('/accounts');
+    await signInToSite(reader, fresh, second);
+    await beginReply(reader, site);
+    await expect(reader.field('Your e-mail address')).toHaveValue(fresh.email);
+
+    await reader.page.getByRole('radio', { name: second.email }).tap();
+    await reader.field('Message').fill(MESSAGE);
+    await reader.button('Send reply').tap();
+    await expect(reader.text('Reply sent')).toBeVisible();
+    expect(site.controls.replies).toMatchObject([
+      { fromEmail: second.email, fromName: second.displayName },
+    ]);
+  });
+
   test('a double tap relays one reply', async ({ reader, site }) => {
     const { id } = await beginReply(reader, site);
     await reader.button('Send reply').tap();
@@ -40,7 +61,8 @@ test.describe('replying', { tag: '@reading' }, () => {
     site.controls.loseNextAnswer({ method: 'POST', path: '/replies' });
     await reader.button('Send reply').tap();
     await expect(reader.text('Your message is kept.')).toBeVisible();
-    await reader.button('Close').tap();
+    await reader.page.touchscreen.tap(200, 8);
+    await expect(reader.page.getByRole('dialog')).toBeHidden();
 
     await reader.launch(`/ad/${id}`);
     await reader.button('Reply').tap();
