@@ -65,5 +65,7 @@ export const serveLiveApp = async (
     ],
   });
   await vite.listen();
+  await vite.warmupRequest('/main.tsx');
+  await vite.waitForRequestsIdle();
   return { url: vite.resolvedUrls?.local[0] ?? '', close: () => vite.close() };
 };
