@@ -7,7 +7,7 @@ import { tidyBody, tidyTitle } from './smartDisplay';
 
 const TEASER_LENGTH = 72;
 /** Landlords list every neighborhood that they can think of. */
-const PLACE_LENGTH = 24;
+const PLACE_LENGTH = 21;
 
 export interface PrintedAd {
   title: string;

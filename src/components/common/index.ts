@@ -25,6 +25,7 @@ export * from './PinnedBar';
 export * from './QuestionSheet';
 export * from './RefreshButton';
 export * from './Rule';
+export * from './RuledLine';
 export * from './SearchField';
 export * from './Section';
 export * from './SectionHead';

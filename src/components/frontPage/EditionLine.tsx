@@ -2,13 +2,13 @@
 
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import React, { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { size, space } from '../../config/theme';
 import { useNow } from '../../hooks/useNow';
 import { useRegions } from '../../hooks/useRegions';
 import { useSetting } from '../../hooks/useSettings';
 import { formatEditionDate } from '../../rules/times';
-import { Glyph, Rule, Touchable, Type } from '../common';
+import { Glyph, RuledLine, Touchable, Type } from '../common';
 
 export const EditionLine = ({
   onChangeEdition,
@@ -19,36 +19,25 @@ export const EditionLine = ({
     useRegions().regionOf(useSetting('currentRegionId'))?.name ??
     'Your edition';
   return (
-    <View>
-      <Rule weight="double" />
-      <View style={styles.line}>
-        <Touchable
-          aria-label={`${name}. Change edition`}
-          onPress={onChangeEdition}
-          style={styles.edition}
-        >
-          <Type as="dateline" style={styles.name}>
-            {name}
-          </Type>
-          <Glyph icon={ChevronDown} size={14} strokeWidth={2.5} />
-        </Touchable>
-        <Type as="dateline" style={styles.date}>
-          {formatEditionDate(useNow())}
+    <RuledLine>
+      <Touchable
+        aria-label={`${name}. Change edition`}
+        onPress={onChangeEdition}
+        style={styles.edition}
+      >
+        <Type as="dateline" style={styles.name}>
+          {name}
         </Type>
-      </View>
-      <Rule weight="single" />
-    </View>
+        <Glyph icon={ChevronDown} size={14} strokeWidth={2.5} />
+      </Touchable>
+      <Type as="dateline" style={styles.date}>
+        {formatEditionDate(useNow())}
+      </Type>
+    </RuledLine>
   );
 };
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
   // A full-size target that overhangs the rules, so the line itself stays slim.
   edition: {
     flexDirection: 'row',

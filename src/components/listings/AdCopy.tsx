@@ -3,9 +3,12 @@
 import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
-import type { PrintedAd } from '../../rules/printedAd';
+import { type PrintedAd, withDots } from '../../rules/printedAd';
 import { Type } from '../common';
 import { FormerPrice } from './FormerPrice';
+
+const keepUnitWithNumber = (text: string): string =>
+  text.replace(/(\d) /g, '$1\u00a0');
 
 interface AdCopyProps {
   ad: PrintedAd;
@@ -46,7 +49,7 @@ export const AdCopy = ({
         )}
         {formerPrice && <FormerPrice as="smallText" price={formerPrice} />}
         <Type as="smallAside" tone="faded" style={styles.whereAndWhen}>
-          {ad.place ? `${ad.place} · ${age}` : age}
+          {withDots(ad.place, keepUnitWithNumber(age))}
         </Type>
       </View>
     </>
