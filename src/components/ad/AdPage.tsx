@@ -4,9 +4,7 @@ import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { Listing } from '../../../contract';
-import { EditionProvider } from '../../contexts/EditionContext';
 import { useTextZoom } from '../../hooks/reading/useTextZoom';
-import { useEdition } from '../../hooks/useEdition';
 import { OfflineStamp, PageBody } from '../common';
 import { AdArticle } from './AdArticle';
 import { AdDateline } from './AdDateline';
@@ -27,7 +25,6 @@ export const AdPage = ({
   savedCopy,
 }: AdPageProps): ReactElement => {
   const { zoom, zoomTo, pinch, scrollProps } = useTextZoom();
-  const { typeScale } = useEdition();
 
   return (
     <PageBody
@@ -39,9 +36,12 @@ export const AdPage = ({
         <View collapsable={false}>
           <AdDateline listing={listing} />
           <OfflineStamp savedCopy={savedCopy} />
-          <EditionProvider typeScale={typeScale * zoom}>
-            <AdArticle listing={listing} smart={smart} removed={removed} />
-          </EditionProvider>
+          <AdArticle
+            listing={listing}
+            smart={smart}
+            removed={removed}
+            zoom={zoom}
+          />
         </View>
       </GestureDetector>
       <View>

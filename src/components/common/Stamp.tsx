@@ -20,13 +20,14 @@ export const Stamp = ({ label, tone = 'pencil' }: StampProps): ReactElement => (
   </Type>
 );
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(colors => ({
   stamp: {
     alignSelf: 'flex-start',
     flexShrink: 1,
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderWidth: 1.5,
+    backgroundColor: colors.paper,
     fontFamily: faces.bold,
     letterSpacing: 1,
     transform: [{ rotate: '-1.5deg' }],

@@ -83,8 +83,8 @@ export const AdBlock = memo(
             {elsewhere}
           </Type>
         )}
-        {(repost || replied) && <AdStamps repost={repost} replied={replied} />}
         {kind && <PencilMark kind={kind} listingId={listing.id} />}
+        {(repost || replied) && <AdStamps repost={repost} replied={replied} />}
       </Touchable>
     );
   },
