@@ -1,3 +1,4 @@
+import { untilStill } from '../support/audit';
 import { middleOf } from '../support/finger';
 import { slide, somePhotos, stockOneAd } from '../support/pictures';
 import { VIEWPORTS } from '../support/reader';
@@ -115,6 +116,8 @@ test.describe('an ad’s photos', { tag: '@reading' }, () => {
     await expect(reader.text('2 of 3')).toBeVisible();
 
     await reader.page.unroute(isSecond);
+    // Playwright would scroll the strip to reach a button that is still sliding in.
+    await untilStill(reader);
     await reader.button('Try again').tap();
     await expectPhoto(reader, '2 of 3', WHOLE);
   });
