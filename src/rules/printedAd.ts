@@ -34,7 +34,13 @@ const shorten = (text: string, length: number): string => {
   return sentences ?? `${opening.replace(/[,;:.-]* \S*$|.$/u, '')}…`;
 };
 
-export const printAd = (listing: Listing, smart: boolean): PrintedAd => {
+export const printAd = (
+  listing: Pick<
+    Listing,
+    'title' | 'body' | 'price' | 'currency' | 'neighborhood'
+  >,
+  smart: boolean,
+): PrintedAd => {
   // Only the opening is tidied: a body may run to 30,000 characters.
   const opening = listing.body.trimStart().slice(0, 2 * TEASER_LENGTH);
   const teaser = smart ? tidyBody(opening, listing.currency) : opening;

@@ -38,14 +38,12 @@ interface AdColumnsProps extends Refresh {
   /** Where the search measures distance from, if it does. */
   origin: Coordinates | undefined;
   footer: ReactElement;
-  onEndReached(): void;
 }
 
 export const AdColumns = ({
   ads,
   origin,
   footer,
-  onEndReached,
   ...refresh
 }: AdColumnsProps): ReactElement => {
   const { listings } = ads;
@@ -99,7 +97,7 @@ export const AdColumns = ({
         keyExtractor={idOf}
         initialScrollIndex={place.initialScrollIndex}
         onScroll={place.onScroll}
-        onEndReached={onEndReached}
+        onEndReached={ads.loadMore}
         onEndReachedThreshold={2}
         ListHeaderComponent={hinted ? PencilHint : null}
         ListHeaderComponentStyle={styles.hint}

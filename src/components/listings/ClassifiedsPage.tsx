@@ -100,7 +100,6 @@ export const ClassifiedsPage = ({
         }
         refreshing={refreshing}
         onRefresh={onRefresh}
-        onEndReached={feed.loadMore}
       />
     );
   };

@@ -1,16 +1,23 @@
 /** The ads of a feed that the reader has not asked to leave out, one block to an item. */
 
-import { useEffect, useMemo, useRef } from 'react';
+import { noop } from 'es-toolkit';
+import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { useStore } from 'zustand';
 import type { Listing, SearchTerms } from '../../../contract';
 import type { ReadingList } from '../../services/core';
 import type { Objection } from '../../services/hunting';
+import { useColumnCount } from '../useColumnCount';
 import type { LiveFeed } from '../useFeed';
 import { useServices } from '../useServices';
 import { useSetting } from '../useSettings';
 
+/** More than the tallest window shows. */
+const FIRST_PAINT_PER_COLUMN = 18;
+
 export interface WantedAds extends ReadingList {
   leftOut: Record<Objection | 'crossed', number>;
+  /** Asks for the next page, once every ad at hand has been sifted. */
+  loadMore(): void;
 }
 
 export const useWantedAds = (terms: SearchTerms, feed: LiveFeed): WantedAds => {
@@ -32,6 +39,11 @@ export const useWantedAds = (terms: SearchTerms, feed: LiveFeed): WantedAds => {
     [hunting, printing, terms],
   );
 
+  // The first paint waits only for the ads that can be in it.
+  const painted = useDeferredValue(page) === page;
+  const enough =
+    useColumnCount() * (painted ? Infinity : FIRST_PAINT_PER_COLUMN);
+
   const wanted = useMemo(() => {
     const leftOut = { unwanted: 0, blocked: 0, crossed: 0 };
     const isPrinted = (listing: Listing): boolean => {
@@ -42,13 +54,20 @@ export const useWantedAds = (terms: SearchTerms, feed: LiveFeed): WantedAds => {
       }
       return !reason && (page.crossPosts?.leads(listing) ?? true);
     };
+    const printed: Listing[] = [];
+    for (const listing of listings) {
+      if (printed.length < enough && isPrinted(listing)) {
+        printed.push(listing);
+      }
+    }
     return {
       revision,
       leftOut,
-      listings: listings.filter(isPrinted),
+      listings: printed,
+      loadMore: printed.length < enough ? loadMore : noop,
       groupOf: page.crossPosts?.groupOf,
     };
-  }, [hideCrossed, hunting, listings, page, revision]);
+  }, [enough, hideCrossed, hunting, listings, loadMore, page, revision]);
 
   // A page that was left out whole gives the reader nothing to scroll, so nothing else would ask for the next.
   const before = useRef({ fetched: 0, printed: 0, page });

@@ -29,7 +29,7 @@ const categoriesReply = z
   .object({ categories: soundItems(categorySchema) })
   .transform(reply => reply.categories);
 const pageReply = pageReplySchema.extend({
-  listings: soundItems(listingSchema),
+  listings: soundItems(z.compile(listingSchema)),
 });
 const listingReply = listingReplySchema.transform(reply => reply.listing);
 // Whole or not at all: a missing row here would read as "never posted".
