@@ -8,12 +8,12 @@ export const useStanding = (
   listing: Listing | null,
 ): { kind: MarkKind | undefined; repost: boolean } => {
   const { hunting } = useServices();
-  const standing = useStore(
-    hunting.revision,
-    () =>
-      listing &&
-      (hunting.isRepost(listing) ? 'repost' : hunting.markOn(listing)),
-  );
+  const standing = useStore(hunting.revision, () => {
+    const kind = listing && hunting.markOn(listing);
+    return listing && kind === 'crossed' && hunting.isRepost(listing)
+      ? 'repost'
+      : kind;
+  });
   return standing === 'repost'
     ? { kind: 'crossed', repost: true }
     : { kind: standing ?? undefined, repost: false };
