@@ -1,7 +1,7 @@
 /** The categories of one region, or of several together. */
 
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import type { Category } from '../../contract';
+import type { Category, SearchTerms } from '../../contract';
 import { combineCategories } from '../rules/categories';
 import type { Copy } from '../services/catalog';
 import { describeFailure } from '../services/http';
@@ -43,3 +43,8 @@ export const useCategories = (
       ),
   };
 };
+
+export const useCategoryOf = (terms: SearchTerms): Category | undefined =>
+  useCategories(terms.regionIds).categories?.find(
+    ({ code }) => code === terms.categoryCode,
+  );

@@ -35,7 +35,7 @@ export const FavoritesScreen = (): ReactElement => {
     useFavorites();
   const openAd = useOpenAd({ listings });
   const now = useNow();
-  const columns = useColumnCount(CLIPPING_WIDTH);
+  const columns = useColumnCount(CLIPPING_WIDTH, space.md);
   const tally = useUnlocked()
     ? countOf(listings.length, 'favorite')
     : `${listings.length} of ${FREE_TIER.favorites} favorites`;

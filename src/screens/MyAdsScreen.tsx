@@ -33,7 +33,7 @@ import { useRenewAll } from '../hooks/selling/useRenewAll';
 import { useSiteAccounts } from '../hooks/selling/useSiteAccounts';
 import { useNow } from '../hooks/useNow';
 import { useRefresh } from '../hooks/useRefresh';
-import { useWindowShape } from '../hooks/useWindowShape';
+import { useColumnCount } from '../hooks/useColumnCount';
 import { countOf } from '../rules/money';
 import { AD_STATES, type AdState } from '../rules/posting/standing';
 
@@ -63,7 +63,7 @@ export const MyAdsScreen = ({
   const renewals = useRenewAll();
   const pull = useRefresh(own.refresh);
   const now = useNow();
-  const { width, textScale } = useWindowShape();
+  const columns = useColumnCount(COLUMN_WIDTH);
   const together = accounts.length > 1 && !chosen;
   const states = AD_STATES.filter(each => counts[each] || each === state);
 
@@ -143,7 +143,7 @@ export const MyAdsScreen = ({
         renderItem={renderLine}
         keyExtractor={({ id }) => id}
         getItemType={line => ('ad' in line ? 'ad' : 'draft')}
-        numColumns={Math.max(1, Math.floor(width / (COLUMN_WIDTH * textScale)))}
+        numColumns={columns}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={pullToRefresh(pull)}
         ListHeaderComponent={head}

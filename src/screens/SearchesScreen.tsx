@@ -23,7 +23,7 @@ import { useCheckNow } from '../hooks/searches/useCheckNow';
 import { useSavedSearches } from '../hooks/searches/useSavedSearches';
 import { useNow } from '../hooks/useNow';
 import { useUnlocked } from '../hooks/useUnlock';
-import { useWindowShape } from '../hooks/useWindowShape';
+import { useColumnCount } from '../hooks/useColumnCount';
 import { describeInterval } from '../rules/alerts/searchWords';
 import { FREE_TIER } from '../rules/limits';
 
@@ -33,7 +33,7 @@ export const SearchesScreen = (): ReactElement => {
   const navigation = useNavigation();
   const { inUse } = useSavedSearches();
   const { hours } = useAlertInterval();
-  const { width, textScale } = useWindowShape();
+  const columns = useColumnCount(COLUMN_WIDTH);
   const limit = useUnlocked() ? '' : ` of ${FREE_TIER.searches}`;
   const refresh = useCheckNow();
   const now = useNow();
@@ -71,7 +71,7 @@ export const SearchesScreen = (): ReactElement => {
           masonry
           data={inUse}
           keyExtractor={search => search.id}
-          numColumns={Math.max(1, Math.floor(width / textScale / COLUMN_WIDTH))}
+          numColumns={columns}
           // A search that arrives by sync goes on top, and must not land out of sight.
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={SearchesNotices}

@@ -1,12 +1,11 @@
 /** The index of sections, in one to three ruled columns. */
 
-import { clamp } from 'es-toolkit';
 import React, { type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Category } from '../../../contract';
 import { space } from '../../config/theme';
+import { useColumnCount } from '../../hooks/useColumnCount';
 import { makeStyles } from '../../hooks/useEdition';
-import { useWindowShape } from '../../hooks/useWindowShape';
 import { dealIntoColumns, sectionsOf } from '../../rules/categories';
 import { SectionIndex } from './SectionIndex';
 
@@ -22,12 +21,7 @@ export const SectionColumns = ({
   onOpen,
 }: SectionColumnsProps): ReactElement => {
   const styles = useStyles();
-  const { width, textScale } = useWindowShape();
-  const columnCount = clamp(
-    Math.floor(width / (NARROWEST_COLUMN * textScale)),
-    1,
-    3,
-  );
+  const columnCount = Math.min(useColumnCount(NARROWEST_COLUMN), 3);
 
   return (
     <View style={styles.columns}>

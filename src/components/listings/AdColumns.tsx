@@ -8,7 +8,7 @@ import { space } from '../../config/theme';
 import type { WantedAds } from '../../hooks/hunting/useWantedAds';
 import { usePencil } from '../../hooks/pencil/usePencil';
 import { usePencilHint } from '../../hooks/pencil/usePencilHint';
-import { useColumnCount } from '../../hooks/useColumnCount';
+import { useAdColumnCount } from '../../hooks/useColumnCount';
 import { useKeptPlace } from '../../hooks/useKeptPlace';
 import { useMarking } from '../../hooks/useMarking';
 import { useNow } from '../../hooks/useNow';
@@ -49,7 +49,7 @@ export const AdColumns = ({
   const { listings } = ads;
   const units = useUnits();
   const list = useRef<FlashListRef<Listing>>(null);
-  const columns = useColumnCount();
+  const columns = useAdColumnCount();
   const setting = `${columns} across ${useWindowShape().width}`;
   const place = useKeptPlace(list, listings, setting);
   const smart = useSetting('smartDisplay');

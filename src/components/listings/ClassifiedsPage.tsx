@@ -11,7 +11,7 @@ import React, {
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Category, SearchTerms } from '../../../contract';
 import { space } from '../../config/theme';
-import { useCategories } from '../../hooks/useCategories';
+import { useCategoryOf } from '../../hooks/useCategories';
 import { type LiveFeed, useFeed } from '../../hooks/useFeed';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useRegions } from '../../hooks/useRegions';
@@ -61,9 +61,7 @@ export const ClassifiedsPage = ({
   const { sort, origin } = useMemo(() => arrangementOf(terms.filters), [terms]);
   const { onRefresh } = useRefresh(feed.refresh);
   const { nameOf } = useRegions();
-  const category = useCategories(terms.regionIds).categories?.find(
-    ({ code }) => code === terms.categoryCode,
-  );
+  const category = useCategoryOf(terms);
   const printed = feed.printing > 0;
   const refreshing = printed && feed.refreshing;
 

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import type { Listing, SearchTerms } from '../../../contract';
 import type { ReadingList } from '../../services/core';
 import type { Objection } from '../../services/hunting';
-import { useColumnCount } from '../useColumnCount';
+import { useAdColumnCount } from '../useColumnCount';
 import type { LiveFeed } from '../useFeed';
 import { useServices } from '../useServices';
 import { useSetting } from '../useSettings';
@@ -42,7 +42,7 @@ export const useWantedAds = (terms: SearchTerms, feed: LiveFeed): WantedAds => {
   // The first paint waits only for the ads that can be in it.
   const painted = useDeferredValue(page) === page;
   const enough =
-    useColumnCount() * (painted ? Infinity : FIRST_PAINT_PER_COLUMN);
+    useAdColumnCount() * (painted ? Infinity : FIRST_PAINT_PER_COLUMN);
 
   const wanted = useMemo(() => {
     const leftOut = { unwanted: 0, blocked: 0, crossed: 0 };

@@ -11,7 +11,7 @@ import { sameTerms } from '../../rules/alerts/terms';
 import { arrangementOf, describeArrangement } from '../../rules/arrangement';
 import { withDots } from '../../rules/printedAd';
 import type { SearchesState } from '../../stores/library';
-import { useCategories } from '../useCategories';
+import { useCategoryOf } from '../useCategories';
 import { useRegions } from '../useRegions';
 import { useServices } from '../useServices';
 import { useUnits } from '../useWhereabouts';
@@ -50,9 +50,7 @@ interface TermsInWords {
 
 export const useTermsInWords = (terms: SearchTerms): TermsInWords => {
   const { nameOf, regionOf } = useRegions();
-  const category = useCategories(terms.regionIds).categories?.find(
-    ({ code }) => code === terms.categoryCode,
-  );
+  const category = useCategoryOf(terms);
   const currencies = new Set(terms.regionIds.map(id => regionOf(id)?.currency));
   const [currency] = currencies.size === 1 ? currencies : [];
   return {
